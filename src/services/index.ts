@@ -1,0 +1,2 @@
+export * from './services';
+export { ServicesProvider, useServices } from './ServicesProvider';
