@@ -1,0 +1,9 @@
+export type { Database } from '@nozbe/watermelondb';
+
+export * from './caseRepository';
+export type { CaseSummary, ReadableCaseSummary } from './caseRows';
+export { createDatabase } from './database';
+export { migrations } from './migrations';
+export type { StorageError } from './rows';
+export { schema } from './schema';
+export * from './settingsRepository';
