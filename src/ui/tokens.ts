@@ -136,7 +136,7 @@ export const toneColors = {
 
 export type Tone = keyof typeof toneColors;
 
-export const iconSizes = { small: 16, medium: 20, large: 24 } as const;
+export const iconSizes = { small: 16, medium: 20, large: 24, extraLarge: 36 } as const;
 
 export const MIN_TOUCH_TARGET_POINTS = 44;
 export const MAX_CONTENT_WIDTH_POINTS = 640;

@@ -1,0 +1,45 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, type Action } from './Button';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { radii, spacing } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
+
+const TONE_ICONS = { error: CircleAlert, warning: TriangleAlert, tip: Info };
+
+interface BannerProps {
+  message: string;
+  tone?: keyof typeof TONE_ICONS;
+  action?: Action;
+}
+
+/** A message that stays until its cause is resolved. */
+export function Banner({ message, tone = 'error', action }: BannerProps): ReactElement {
+  useAnnouncement(message);
+  return (
+    <Card tone={tone} style={styles.banner}>
+      <Icon icon={TONE_ICONS[tone]} color={tone} />
+      <Text role="alert" variant="callout" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button variant="secondary" size="compact" {...action} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.button,
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from './theme';
+import { MAX_CONTENT_WIDTH_POINTS, spacing } from './tokens';
+
+interface ScreenProps {
+  /** Fixed above the content. */
+  header?: ReactNode;
+  /** Fixed below the content. */
+  footer?: ReactNode;
+  /** Drawn over the whole screen, outside its padding: the place for an `InlineSheet`. */
+  overlay?: ReactNode;
+  scrollable?: boolean;
+  /** True on a tab, where the tab bar covers the bottom inset. */
+  hasTabBar?: boolean;
+  /** Overrides the content's side padding and gap. */
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  overlay,
+  scrollable = false,
+  hasTabBar = false,
+  contentStyle,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hasFooter = Boolean(footer);
+  const bottomInset = hasTabBar ? 0 : Math.max(insets.bottom, spacing.lg);
+  const contentBottomInset = hasFooter ? 0 : bottomInset;
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View style={styles.column}>{header}</View>
+      {scrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.column,
+            styles.scrollContent,
+            { paddingBottom: contentBottomInset + spacing.lg },
+            contentStyle,
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View
+          style={[
+            styles.column,
+            styles.fixedContent,
+            { paddingBottom: contentBottomInset },
+            contentStyle,
+          ]}
+        >
+          {children}
+        </View>
+      )}
+      {hasFooter && (
+        <View style={[styles.column, styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+      )}
+      {overlay}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH_POINTS,
+    paddingHorizontal: spacing.lg,
+  },
+  scrollContent: { flexGrow: 1, gap: spacing.md },
+  fixedContent: { flex: 1, gap: spacing.md },
+  footer: { gap: spacing.sm, paddingTop: spacing.md },
+}));

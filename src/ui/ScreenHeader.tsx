@@ -1,0 +1,84 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { spacing } from './tokens';
+import type { PressHandler } from './Touchable';
+
+/** A header does not scroll, so larger text would take the content's space. */
+const MAX_HEADER_FONT_SCALE = 1.4;
+
+interface LargeTitleHeaderProps {
+  title: string;
+  actions?: ReactNode;
+}
+
+/** The header of a tab. */
+export function LargeTitleHeader({ title, actions }: LargeTitleHeaderProps): ReactElement {
+  return (
+    <View style={styles.largeHeader}>
+      <Text role="heading" variant="display" style={styles.largeTitle}>
+        {title}
+      </Text>
+      {actions}
+    </View>
+  );
+}
+
+interface ScreenHeaderProps extends LargeTitleHeaderProps {
+  subtitle?: string;
+  onBack?: PressHandler;
+  onClose?: PressHandler;
+}
+
+/** The header of a pushed screen. */
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  onClose,
+  actions,
+}: ScreenHeaderProps): ReactElement {
+  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE };
+  return (
+    <View style={styles.header}>
+      {onBack && (
+        <IconButton icon={ChevronLeft} label="Back" onPress={onBack} style={styles.navigation} />
+      )}
+      {onClose && <IconButton icon={X} label="Close" onPress={onClose} style={styles.navigation} />}
+      <View style={styles.titles}>
+        <Text role="heading" variant="bodyStrong" align="left" {...lineProps}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textSecondary" align="left" {...lineProps}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  largeHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  // Taller than a compact button, so that the title has one position on every tab.
+  largeTitle: { paddingVertical: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56 },
+  // Negative margins align the glyphs, not their touch targets, with the content's edges.
+  navigation: { marginLeft: -spacing.md },
+  actions: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  titles: { flex: 1 },
+});

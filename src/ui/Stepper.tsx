@@ -1,0 +1,72 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { Card } from './Card';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { spacing } from './tokens';
+
+interface StepperProps {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange: (value: number) => void;
+  /** A disabled stepper shows a dash instead of its value. */
+  disabled?: boolean;
+}
+
+export function Stepper({
+  label,
+  value,
+  min,
+  max,
+  onChange,
+  disabled = false,
+}: StepperProps): ReactElement {
+  function changeValue(nextValue: number): void {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(`${label}: ${nextValue}`);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Text variant="bodyStrong" color={disabled ? 'textSecondary' : 'text'}>
+        {label}
+      </Text>
+      <View style={styles.controls}>
+        <IconButton
+          icon={Minus}
+          label={`Decrease ${label.toLowerCase()}`}
+          outlined
+          disabled={disabled || value <= min}
+          onPress={() => changeValue(value - 1)}
+        />
+        <Text variant="heading" align="center" style={styles.value}>
+          {disabled ? '–' : value}
+        </Text>
+        <IconButton
+          icon={Plus}
+          label={`Increase ${label.toLowerCase()}`}
+          outlined
+          disabled={disabled || value >= max}
+          onPress={() => changeValue(value + 1)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingLeft: spacing.lg,
+  },
+  controls: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+  value: { minWidth: 48, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,30 @@
+export * from './tokens';
+export { createThemedStyles, useTheme } from './theme';
+
+export { Badge } from './Badge';
+export { Banner } from './Banner';
+export { Button, type Action } from './Button';
+export { Card, PressableCard } from './Card';
+export { Icon, type IconComponent } from './Icon';
+export { IconButton } from './IconButton';
+export { ListGroup, ListRow, SectionHeader } from './List';
+export { LoadingState } from './LoadingState';
+export { MessageState } from './MessageState';
+export { OptionButton } from './OptionButton';
+export { Screen } from './Screen';
+export { LargeTitleHeader, ScreenHeader } from './ScreenHeader';
+export { SearchField } from './SearchField';
+export { SegmentedChoice } from './SegmentedChoice';
+export { Stepper } from './Stepper';
+export { SwitchRow } from './SwitchRow';
+export { Text } from './Text';
+export { TextField } from './TextField';
+export { ToggleChip } from './ToggleChip';
+export { Touchable, type PressHandler } from './Touchable';
+export { useAnnouncement } from './useAnnouncement';
+export { useBackHandler } from './useBackHandler';
+
+export { InlineSheet } from './overlays/InlineSheet';
+export { useConfirm, useToast, type ConfirmOptions } from './overlays/overlayContext';
+export { OverlayProvider } from './overlays/OverlayProvider';
+export { Sheet } from './overlays/Sheet';

@@ -1,0 +1,165 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type DimensionValue,
+  type LayoutChangeEvent,
+} from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { createThemedStyles } from '../theme';
+import { MAX_CONTENT_WIDTH_POINTS, radii, spacing } from '../tokens';
+
+const DRAG_ACTIVATION_POINTS = 8;
+const DISMISS_DISTANCE_POINTS = 80;
+const DISMISS_VELOCITY_POINTS_PER_SECOND = 800;
+
+export interface SheetProps {
+  visible: boolean;
+  /** Called on drag, tap outside, Close and Android back. The sheet stays until `visible` is false. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Shown beside the title: badges or icon buttons. */
+  headerAccessory?: ReactNode;
+  /** Fixed below the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+interface SheetPanelProps extends SheetProps {
+  progress: SharedValue<number>;
+  maxHeight?: DimensionValue;
+  onHeightChange?: (height: number) => void;
+}
+
+export function SheetPanel({
+  onClose,
+  title,
+  subtitle,
+  headerAccessory,
+  footer,
+  children,
+  progress,
+  maxHeight,
+  onHeightChange,
+}: SheetPanelProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // The window height keeps the panel off screen until its own height is measured.
+  const panelHeight = useSharedValue(useWindowDimensions().height);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * panelHeight.get() }],
+  }));
+
+  const dragGesture = Gesture.Pan()
+    .withTestId('sheet-drag')
+    .activeOffsetY(DRAG_ACTIVATION_POINTS)
+    .onUpdate(({ translationY }) => {
+      progress.set(1 - Math.max(translationY, 0) / panelHeight.get());
+    })
+    .onEnd(({ translationY, velocityY }) => {
+      // onClose may keep the sheet open. Otherwise the exit transition replaces this animation.
+      progress.set(withTiming(1));
+      if (
+        translationY > DISMISS_DISTANCE_POINTS ||
+        velocityY > DISMISS_VELOCITY_POINTS_PER_SECOND
+      ) {
+        scheduleOnRN(onClose);
+      }
+    });
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    panelHeight.set(nativeEvent.layout.height);
+    onHeightChange?.(nativeEvent.layout.height);
+  }
+
+  return (
+    <Animated.View
+      onLayout={handleLayout}
+      onAccessibilityEscape={onClose}
+      style={[
+        styles.panel,
+        {
+          maxHeight,
+          marginTop: insets.top + spacing.lg,
+          paddingBottom: Math.max(insets.bottom, spacing.lg),
+        },
+        slideStyle,
+      ]}
+    >
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false} style={styles.header}>
+          <View style={styles.handle} />
+          <View style={styles.titleRow}>
+            <View style={styles.titleAndAccessory}>
+              <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              {headerAccessory}
+            </View>
+            <IconButton icon={X} label="Close" color="textSecondary" onPress={onClose} />
+          </View>
+          {subtitle !== undefined && (
+            <Text variant="callout" color="textSecondary" style={styles.subtitle}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+      </GestureDetector>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH_POINTS,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: `0 -1px 0 ${colors.border}, 0 -8px 28px ${colors.shadow}`,
+  },
+  header: { paddingTop: spacing.sm, paddingBottom: spacing.xs, paddingHorizontal: spacing.lg },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  titleAndAccessory: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  subtitle: { marginTop: -spacing.xs, marginBottom: spacing.xs },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
+}));
