@@ -1,2 +1,3 @@
 export * from './services';
 export { ServicesProvider, useServices } from './ServicesProvider';
+export { systemClock } from './systemClock';

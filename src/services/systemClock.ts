@@ -1,0 +1,6 @@
+import type { Clock } from './services';
+
+export const systemClock: Clock = {
+  getWallTimeMs: () => Date.now(),
+  getMonotonicTimeMs: () => performance.now(),
+};

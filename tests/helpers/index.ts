@@ -1,0 +1,8 @@
+// This comes first because expo-router/testing-library registers module mocks when it loads.
+export * from './renderApp';
+
+export { allowConsoleError } from './consoleErrors';
+export * from './deviceEvents';
+export * from './seededRandom';
+export * from './testDatabase';
+export * from './testServices';

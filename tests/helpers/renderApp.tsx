@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { storeInitialData, type InitialData } from '../../dev/initialData';
+import { ServicesProvider } from '../../src/services';
+import { advanceTime } from './deviceEvents';
+import { copyDatabaseFile } from './testDatabase';
+import { createTestServices, type TestServices } from './testServices';
+
+interface RenderAppOptions extends InitialData {
+  readonly services?: TestServices;
+  /** A function receives the IDs of `cases`, so that it can link to one of them. */
+  readonly initialUrl?: string | ((caseIds: string[]) => string);
+}
+
+export interface RenderedApp {
+  readonly services: TestServices;
+  readonly caseIds: string[];
+  getPathname(): string;
+  /** Force-quits the app and launches it again. Only data that is already on disk survives. */
+  restartApp(initialUrl?: string): Promise<RenderedApp>;
+}
+
+/** Renders the whole app under Jest's fake timers. Without options, this is a fresh install. */
+export async function renderApp({
+  services = createTestServices(),
+  initialUrl = '/',
+  ...initialData
+}: RenderAppOptions = {}): Promise<RenderedApp> {
+  // WatermelonDB starts a queued writer from a timer, which an earlier render may have left faked.
+  jest.useRealTimers();
+  const caseIds = await storeInitialData(services.database, initialData);
+  const { getPathname } = renderRouter('src/app', {
+    initialUrl: typeof initialUrl === 'string' ? initialUrl : initialUrl(caseIds),
+    wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
+  });
+  await advanceTime(0);
+
+  async function restartApp(restartUrl?: string): Promise<RenderedApp> {
+    // A terminated process runs no effect clean-up, so writes during the unmount must not survive.
+    const databasePath = copyDatabaseFile(services.databasePath);
+    await screen.unmountAsync();
+    return renderApp({ services: createTestServices({ databasePath }), initialUrl: restartUrl });
+  }
+
+  return { services, caseIds, getPathname, restartApp };
+}
