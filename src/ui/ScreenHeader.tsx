@@ -5,11 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { spacing } from './tokens';
+import { MAX_FIXED_BAR_FONT_SCALE, spacing } from './tokens';
 import type { PressHandler } from './Touchable';
-
-/** A header does not scroll, so larger text would take the content's space. */
-const MAX_HEADER_FONT_SCALE = 1.4;
 
 interface LargeTitleHeaderProps {
   title: string;
@@ -42,7 +39,7 @@ export function ScreenHeader({
   onClose,
   actions,
 }: ScreenHeaderProps): ReactElement {
-  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE };
+  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FIXED_BAR_FONT_SCALE };
   return (
     <View style={styles.header}>
       {onBack && (

@@ -140,3 +140,6 @@ export const iconSizes = { small: 16, medium: 20, large: 24, extraLarge: 36 } as
 
 export const MIN_TOUCH_TARGET_POINTS = 44;
 export const MAX_CONTENT_WIDTH_POINTS = 640;
+
+/** Headers, tab bars and toolbars do not scroll, so larger text would displace the content. */
+export const MAX_FIXED_BAR_FONT_SCALE = 1.4;

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatToothName, formatToothNumber, NOTATIONS, type Notation } from '../../domain';
+import { Card, SegmentedChoice, spacing, Text } from '../../ui';
+
+const NOTATION_OPTIONS = NOTATIONS.map((notation) => ({ value: notation, label: notation }));
+const EXAMPLE_ARCH = 'maxillary';
+const EXAMPLE_POSITION = 6;
+
+interface NotationPickerProps {
+  value: Notation;
+  onChange: (notation: Notation) => void;
+}
+
+export function NotationPicker({ value, onChange }: NotationPickerProps): ReactElement {
+  const toothName = formatToothName(EXAMPLE_ARCH, EXAMPLE_POSITION);
+  const toothNumber = formatToothNumber(EXAMPLE_ARCH, EXAMPLE_POSITION, value);
+  return (
+    <Card style={styles.card}>
+      <Text variant="callout" color="textSecondary" align="center">
+        {toothName}:{' '}
+        <Text variant="calloutStrong" color="primary">
+          {toothNumber}
+        </Text>
+      </Text>
+      <SegmentedChoice
+        label="Tooth notation"
+        options={NOTATION_OPTIONS}
+        value={value}
+        onChange={onChange}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.md },
+});

@@ -1,0 +1,2 @@
+export { SettingsProvider, useNotation, useSettings } from './SettingsProvider';
+export { SettingsScreen } from './SettingsScreen';

@@ -1,0 +1,56 @@
+import { router, usePathname, type ErrorBoundaryProps } from 'expo-router';
+import Compass from 'lucide-react-native/icons/compass';
+import DatabaseX from 'lucide-react-native/icons/database-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+
+import { MessageState, Screen, type Action, type PressHandler } from '../../ui';
+
+const CASES_PATH = '/';
+const OPEN_CASES_ACTION: Action = {
+  label: 'Go to Cases',
+  onPress: () => router.dismissTo(CASES_PATH),
+};
+
+export function DatabaseErrorScreen({ onRetry }: { onRetry: PressHandler }): ReactElement {
+  return (
+    <Screen>
+      <MessageState
+        icon={DatabaseX}
+        tone="error"
+        title="Your data could not be opened"
+        message="Nothing has been deleted. Check that your device has free storage, then retry. If that does not help, close the app and open it again."
+        action={{ label: 'Retry', onPress: onRetry }}
+      />
+    </Screen>
+  );
+}
+
+export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const isCasesTab = usePathname() === CASES_PATH;
+  return (
+    <Screen>
+      <MessageState
+        icon={TriangleAlert}
+        tone="warning"
+        title="Something went wrong"
+        message="This screen could not be shown. Your cases and your latest changes to them are kept."
+        action={{ label: 'Retry', onPress: retry }}
+        secondaryAction={isCasesTab ? undefined : OPEN_CASES_ACTION}
+      />
+    </Screen>
+  );
+}
+
+export function NotFoundScreen(): ReactElement {
+  return (
+    <Screen>
+      <MessageState
+        icon={Compass}
+        title="Page not found"
+        message="This link does not lead anywhere in the app."
+        action={OPEN_CASES_ACTION}
+      />
+    </Screen>
+  );
+}
