@@ -49,7 +49,7 @@ interface BaseComponent<Type extends ComponentType, Detail extends string> {
   readonly source: ComponentSource;
 }
 
-/** `toothPositions` holds a lingual plate's end teeth, and is empty for every other type. */
+/** `toothPositions` is empty: the extent follows from the dentition and the other components. */
 export type MajorConnector = BaseComponent<'majorConnector', MajorConnectorType>;
 
 /**

@@ -54,9 +54,7 @@ function hasValidPositions({ type, detail, toothPositions }: Component): boolean
   const isConsecutive = toothPositions.every((position, index) => position === first + index);
   if (type === 'meshwork') return count > 0 && isConsecutive;
   if (detail === 'embrasure') return count === 2 && isConsecutive;
-  if (type === 'indirectRetainer' || detail === 'lingualPlate') {
-    return count === 1 || (count === 2 && first < second);
-  }
+  if (type === 'indirectRetainer') return count === 1 || (count === 2 && first < second);
   return count === (type === 'majorConnector' ? 0 : 1);
 }
 

@@ -1,0 +1,106 @@
+import { getSide, isMolar, SIDES, type Side } from '../../dentition/teeth';
+import { getUndercutFace, type ToothFace } from '../../dentition/undercuts';
+import { planClasps } from '../../framework/claspPlan';
+import type { Clasp } from '../../framework/components';
+import { listRemainingOnSide } from '../../kennedy/analyzeArch';
+import { formatList } from '../../dentition/notation';
+import type { CheckContext, ClaspedTooth } from '../checkContext';
+import type { Finding } from '../findings';
+import {
+  createEditFix,
+  createUndercutAction,
+  formatClasp,
+  listClaspAssemblyEdits,
+  type Fix,
+} from '../fixActions';
+
+function listClaspedOnSide({ claspedTeeth }: CheckContext, side: Side): ClaspedTooth[] {
+  return claspedTeeth.filter(({ position }) => getSide(position) === side);
+}
+
+function listPlannedOnSide({ analysis }: CheckContext, side: Side): Clasp[] {
+  return planClasps(analysis).filter((clasp) => getSide(clasp.toothPositions[0]) === side);
+}
+
+function createAddClaspsFix(context: CheckContext, clasps: readonly Clasp[]): Fix {
+  return createEditFix(
+    `Add ${formatList(clasps.map((clasp) => formatClasp(context, clasp)))}`,
+    clasps.flatMap((clasp) => listClaspAssemblyEdits(context, clasp)),
+  );
+}
+
+function checkCrossArchRetention(context: CheckContext, side: Side): Finding | null {
+  if (listClaspedOnSide(context, side).length > 0) return null;
+  if (listRemainingOnSide(context.analysis, side).length === 0) return null;
+  const plannedClasps = listPlannedOnSide(context, side);
+  return {
+    ruleId: 'cross-arch-retention-missing',
+    severity: 'error',
+    toothPosition: plannedClasps[0].toothPositions[0],
+    message: `Nothing holds the denture on the patient's ${side}, so that side lifts away from the teeth.`,
+    ...createAddClaspsFix(context, plannedClasps),
+  };
+}
+
+function checkPosteriorRetention(context: CheckContext, side: Side): Finding | null {
+  const { analysis } = context;
+  if (analysis.kennedyClass !== 'II' && analysis.kennedyClass !== 'IV') return null;
+  if (!listRemainingOnSide(analysis, side).some(isMolar)) return null;
+  if (listClaspedOnSide(context, side).some(({ position }) => isMolar(position))) return null;
+  const molarClasps = listPlannedOnSide(context, side).filter((clasp) =>
+    clasp.toothPositions.some(isMolar),
+  );
+  return {
+    ruleId: 'posterior-retainer-missing',
+    severity: 'warning',
+    toothPosition: molarClasps[0].toothPositions[0],
+    message: `A Class ${analysis.kennedyClass} denture tips unless it is held far back, and no molar is clasped on the patient's ${side}.`,
+    ...createAddClaspsFix(context, molarClasps),
+  };
+}
+
+/** Returns the face of the side's recorded undercuts, or null unless they all share one. */
+function findCommonFace(claspedTeeth: readonly ClaspedTooth[]): ToothFace | null {
+  const faces = claspedTeeth.flatMap(({ tooth }) =>
+    tooth.undercutLocation === 'none' ? [] : getUndercutFace(tooth.undercutLocation),
+  );
+  return new Set(faces).size === 1 ? faces[0] : null;
+}
+
+function checkOpposedRetention(context: CheckContext): Finding | null {
+  const sides = SIDES.map((side) => listClaspedOnSide(context, side));
+  const faces = sides.map(findCommonFace);
+  if (!faces.includes('buccal') || !faces.includes('lingual')) return null;
+  const [{ position }] = sides[faces.indexOf('lingual')];
+  return {
+    ruleId: 'retention-not-opposed',
+    severity: 'tip',
+    toothPosition: null,
+    message:
+      'The clasp tips are buccal on one side and lingual on the other, so they all push the same way and the denture can slip off sideways.',
+    fix: 'Where the teeth allow, use buccal undercuts on both sides, or lingual on both.',
+    action: createUndercutAction(context, position),
+  };
+}
+
+function checkClaspCount({ analysis, clasps }: CheckContext): Finding | null {
+  const maxClaspCount = analysis.kennedyClass === 'I' ? 2 : 4;
+  if (clasps.length <= maxClaspCount) return null;
+  return {
+    ruleId: 'clasp-count-excessive',
+    severity: 'tip',
+    toothPosition: null,
+    message: `This design has ${clasps.length} clasps where ${maxClaspCount} are enough. Each extra one covers enamel and holds plaque.`,
+    fix: 'Keep the clasps that lie furthest apart and remove the others.',
+  };
+}
+
+/** Checks the number of clasps and their spread around the arch. */
+export function checkClaspDistribution(context: CheckContext): Finding[] {
+  return [
+    ...SIDES.map((side) => checkCrossArchRetention(context, side)),
+    ...SIDES.map((side) => checkPosteriorRetention(context, side)),
+    checkOpposedRetention(context),
+    checkClaspCount(context),
+  ].filter((finding) => finding !== null);
+}

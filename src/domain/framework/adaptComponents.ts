@@ -1,0 +1,107 @@
+import { differenceBy, partition } from 'es-toolkit/array';
+
+import { formatToothList, type Notation } from '../dentition/notation';
+import { groupConsecutivePositions } from '../dentition/teeth';
+import type { ArchAnalysis } from '../kennedy/analyzeArch';
+import { findPairedMolar, replanClasp } from './claspPlan';
+import { addComponent, replaceComponent, type FrameworkState } from './componentEdits';
+import { formatComponentTitle, getComponentLabel } from './componentLabels';
+import {
+  filterComponents,
+  findClasp,
+  getComponentKey,
+  isSameComponent,
+  type Component,
+} from './components';
+import { buildMinorConnectors, listAttachments } from './minorConnectors';
+import { findToothProblem } from './placement';
+import { planClaspRests } from './restPlan';
+
+export interface Adaptation {
+  readonly components: readonly Component[];
+  /** Tells the user what was removed or trimmed; null when nothing was. */
+  readonly notice: string | null;
+}
+
+/** Returns what is left of `component` on `validPositions`, a proper subset of its teeth. */
+function trimComponent(component: Component, validPositions: readonly number[]): Component[] {
+  switch (component.type) {
+    case 'meshwork':
+    case 'indirectRetainer':
+      return groupConsecutivePositions(validPositions).map((toothPositions) => ({
+        ...component,
+        toothPositions,
+      }));
+    case 'minorConnector':
+      return buildMinorConnectors(
+        listAttachments([component]).filter(({ position }) => validPositions.includes(position)),
+      );
+    default:
+      return [];
+  }
+}
+
+/** Removes or trims the components that are impossible in `analysis`, and keeps all others. */
+export function removeImpossibleComponents(
+  analysis: ArchAnalysis,
+  components: readonly Component[],
+  notation: Notation,
+): Adaptation {
+  if (analysis.remainingPositions.length === 0 && components.length > 0) {
+    return { components: [], notice: 'No tooth is left, so the framework was removed.' };
+  }
+  const { arch } = analysis.dentition;
+  const removedTitles: string[] = [];
+  const trimNotices: string[] = [];
+  const adaptedComponents = components.flatMap((component) => {
+    const [validPositions, invalidPositions] = partition(
+      component.toothPositions,
+      (position) => findToothProblem(analysis, component, position, notation) === null,
+    );
+    if (invalidPositions.length === 0) return [component];
+    const remainder = trimComponent(component, validPositions);
+    if (remainder.length === 0) {
+      removedTitles.push(formatComponentTitle(arch, component, notation));
+    } else {
+      const teeth = formatToothList(arch, invalidPositions, notation);
+      trimNotices.push(`${getComponentLabel(component)} trimmed at ${teeth}.`);
+    }
+    return remainder;
+  });
+  const removalNotices = removedTitles.length > 0 ? [`Removed: ${removedTitles.join('; ')}.`] : [];
+  const notices = [...removalNotices, ...trimNotices];
+  return { components: adaptedComponents, notice: notices.length > 0 ? notices.join(' ') : null };
+}
+
+/**
+ * Re-selects the generated clasp that depends on the undercut at `position`, and exchanges the
+ * generated rests that differ between the two clasps. A manual clasp is left as it is.
+ */
+export function updateGeneratedClasp(
+  previous: FrameworkState,
+  analysis: ArchAnalysis,
+  position: number,
+): readonly Component[] {
+  const { components } = previous;
+  const clasp =
+    findClasp(components, position) ??
+    findClasp(components, findPairedMolar(analysis, position) ?? position);
+  if (clasp?.source !== 'auto') return components;
+  const replacement = replanClasp(analysis, filterComponents(components, 'clasp'), position);
+  const previousRests = planClaspRests(previous.analysis, clasp);
+  const nextRests = planClaspRests(analysis, replacement);
+  const obsoleteRests = differenceBy(previousRests, nextRests, getComponentKey);
+  const retainedComponents: readonly Component[] = replaceComponent(
+    components,
+    clasp,
+    replacement,
+  ).filter(
+    (component) =>
+      component.source === 'manual' ||
+      !obsoleteRests.some((rest) => isSameComponent(rest, component)),
+  );
+  return differenceBy(nextRests, previousRests, getComponentKey).reduce(
+    addComponent,
+    retainedComponents,
+  );
+}

@@ -1,0 +1,84 @@
+import { getTooth } from '../dentition/dentition';
+import { isMolar } from '../dentition/teeth';
+import { getUndercutHalf } from '../dentition/undercuts';
+import { getAbutment, type ArchAnalysis } from '../kennedy/analyzeArch';
+import type { ClaspType } from './components';
+
+export interface ClaspSelection {
+  /** The abutment and undercut to which the row applies, for display. */
+  readonly situation: string;
+  readonly claspType: ClaspType;
+  readonly reason: string;
+}
+
+/** The generated clasp for each situation. Alternatives follow from the reach in `CLASP_TABLE`. */
+export const CLASP_SELECTION_TABLE = {
+  terminalMB: {
+    situation: 'Free-end abutment, mesiobuccal undercut',
+    claspType: 'rpi',
+    reason:
+      'The undercut is mesiobuccal on a free-end abutment. As the saddle sinks, the I-bar moves forward and off the tooth, so the abutment is not levered.',
+  },
+  terminalMBShallowVestibule: {
+    situation: 'Free-end abutment, mesiobuccal undercut, shallow vestibule',
+    claspType: 'rpa',
+    reason:
+      'The undercut is mesiobuccal on a free-end abutment, but the soft tissue rules out an I-bar. The RPA arm stays on the tooth and still releases as the saddle sinks.',
+  },
+  terminalDB: {
+    situation: 'Free-end abutment, distobuccal undercut',
+    claspType: 'reverseRpa',
+    reason:
+      'The undercut is distobuccal on a free-end abutment, so the arm starts mesially and runs back to it. Many schools teach the modified T-bar first for this undercut.',
+  },
+  terminalML: {
+    situation: 'Free-end abutment, mesiolingual undercut',
+    claspType: 'combination',
+    reason:
+      'The undercut is mesiolingual on a free-end abutment, out of reach of a bar. A lingual wrought wire flexes as the saddle sinks instead of levering the tooth.',
+  },
+  terminalDL: {
+    situation: 'Free-end abutment, distolingual undercut',
+    claspType: 'reverseAkers',
+    reason:
+      'The undercut is distolingual on a free-end abutment. A lingual arm that starts mesially reaches it, and its tip releases as the saddle sinks.',
+  },
+  molarMesial: {
+    situation: 'Bounded molar, mesial undercut',
+    claspType: 'ring',
+    reason:
+      'The molar has a mesial undercut, as it does when it tilts forward. The arm leaves the mesial rest and circles the tooth to reach it.',
+  },
+  spanOpposite: {
+    situation: 'Bounded abutment, undercut away from the space',
+    claspType: 'akers',
+    reason:
+      'The tooth borders no free end, so a rigid clasp is safe. The undercut is on the half away from the minor connector, where the flexible tip of an Akers arm ends.',
+  },
+  spanAdjacent: {
+    situation: 'Bounded abutment, undercut next to the space',
+    claspType: 'reverseAkers',
+    reason:
+      'The undercut lies next to the space, where an Akers arm is still rigid. The arm starts on the far half of the tooth and runs back to it.',
+  },
+  unsurveyed: {
+    situation: 'Any abutment, no undercut recorded',
+    claspType: 'akers',
+    reason:
+      'No undercut is recorded, so an Akers clasp stands in. Set the undercut to match the clasp to the tooth.',
+  },
+} as const satisfies Record<string, ClaspSelection>;
+
+export function selectClasp(analysis: ArchAnalysis, position: number): ClaspSelection {
+  const { undercutLocation } = getTooth(analysis.dentition, position);
+  if (undercutLocation === 'none') return CLASP_SELECTION_TABLE.unsurveyed;
+  const { role, adjacentHalf } = getAbutment(analysis, position);
+  if (role === 'terminal') {
+    return undercutLocation === 'MB' && analysis.dentition.clinicalConditions.shallowVestibule
+      ? CLASP_SELECTION_TABLE.terminalMBShallowVestibule
+      : CLASP_SELECTION_TABLE[`terminal${undercutLocation}`];
+  }
+  const undercutHalf = getUndercutHalf(undercutLocation);
+  if (isMolar(position) && undercutHalf === 'mesial') return CLASP_SELECTION_TABLE.molarMesial;
+  return CLASP_SELECTION_TABLE[undercutHalf === adjacentHalf ? 'spanAdjacent' : 'spanOpposite'];
+}
