@@ -6,4 +6,6 @@ export { createDatabase } from './database';
 export { migrations } from './migrations';
 export type { StorageError } from './rows';
 export { schema } from './schema';
+export * from './scoreRepository';
 export * from './settingsRepository';
+export * from './topicRepository';
