@@ -21,14 +21,15 @@ export function OverlayHost({ isActive, children }: OverlayHostProps): ReactElem
   const [modalIds, setModalIds] = useState<readonly string[]>([]);
   const queue = useMemo(() => ({ modalIds, setModalIds }), [modalIds]);
   const isTopmost = isActive && modalIds.length === 0;
+  const showsDialog = isTopmost && confirmation !== null;
 
   return (
     <ModalQueueContext value={queue}>
-      <View aria-hidden={confirmation !== null} collapsable={false} style={styles.content}>
+      <View aria-hidden={showsDialog} collapsable={false} style={styles.content}>
         {children}
       </View>
       {isTopmost && toast && <Toast {...toast} />}
-      {isTopmost && confirmation && <ConfirmDialog {...confirmation} />}
+      {showsDialog && <ConfirmDialog {...confirmation} />}
     </ModalQueueContext>
   );
 }
