@@ -2,7 +2,7 @@ import type { LoadCaseError, WriteCaseError } from '../../storage';
 
 export type CaseError = LoadCaseError | WriteCaseError;
 
-export const LOW_STORAGE_ADVICE = 'Your device may be low on storage. Free some space, then retry.';
+export const LOW_STORAGE_ADVICE = 'Free some storage, then retry.';
 
 const CASE_ERROR_MESSAGES: Record<CaseError['type'], string> = {
   storageFailure: `The case could not be saved. ${LOW_STORAGE_ADVICE}`,

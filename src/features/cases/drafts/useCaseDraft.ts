@@ -20,7 +20,7 @@ export interface CaseDraft {
   readonly flush: () => Promise<void>;
 }
 
-interface UnavailableCaseDraft {
+export interface UnavailableCaseDraft {
   readonly status: UnavailableDraftStatus;
   readonly retryLoad: () => Promise<void>;
 }

@@ -1,0 +1,137 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ARCH_LABELS } from '../../../domain';
+import type { CaseSummary } from '../../../storage';
+import {
+  Badge,
+  createThemedStyles,
+  Icon,
+  IconButton,
+  PressableCard,
+  radii,
+  spacing,
+  Text,
+  type Tone,
+} from '../../../ui';
+import { openDesigner } from '../caseNavigation';
+import { useCaseDraftStore } from '../drafts/CaseDraftProvider';
+import { useConfirmedDeletion } from '../useConfirmedDeletion';
+import type { DesignLoader } from './createDesignLoader';
+import { formatEditedDate } from './formatEditedDate';
+import { SwipeToDelete } from './SwipeToDelete';
+import { useRowDesign } from './useRowDesign';
+
+interface CaseDescription {
+  readonly details: string;
+  readonly badge: { readonly label: string; readonly tone: Tone };
+}
+
+export function getDisplayName({ name }: CaseSummary): string {
+  return name === '' ? 'Unnamed case' : name;
+}
+
+function describeCase(summary: CaseSummary, todayMs: number): CaseDescription {
+  if (!summary.isReadable) {
+    return {
+      details: 'Its saved data is damaged',
+      badge: { label: 'Unreadable', tone: 'warning' },
+    };
+  }
+  return {
+    details: `${ARCH_LABELS[summary.arch]} · ${formatEditedDate(summary.updatedAt, todayMs)}`,
+    badge: { label: summary.kennedyLabel, tone: summary.hasKennedyClass ? 'primary' : 'neutral' },
+  };
+}
+
+function useHasFailedSave(caseId: string): boolean {
+  const store = useCaseDraftStore();
+  return useSyncExternalStore(store.subscribe, () =>
+    store.listFailedCases().some(({ id }) => id === caseId),
+  );
+}
+
+interface CaseRowProps {
+  readonly summary: CaseSummary;
+  readonly todayMs: number;
+  readonly loadDesign: DesignLoader;
+  readonly onOpenMenu: (summary: CaseSummary) => void;
+}
+
+export function CaseRow({
+  summary: listedSummary,
+  todayMs,
+  loadDesign,
+  onOpenMenu,
+}: CaseRowProps): ReactElement {
+  const styles = useStyles();
+  const confirmDeletion = useConfirmedDeletion();
+  const hasFailedSave = useHasFailedSave(listedSummary.id);
+  const { design, isCurrent } = useRowDesign(listedSummary, loadDesign);
+  // An invalid tooth or component row is only found when the design loads.
+  const summary: CaseSummary =
+    isCurrent && design === 'unreadable' ? { ...listedSummary, isReadable: false } : listedSummary;
+  const name = getDisplayName(summary);
+  const { details, badge } = describeCase(summary, todayMs);
+
+  return (
+    <View style={styles.row}>
+      <SwipeToDelete gestureId={`swipe-${summary.id}`} onDelete={() => confirmDeletion(summary)}>
+        <PressableCard
+          aria-label={`${name}, ${badge.label}, ${details}${hasFailedSave ? ', unsaved changes' : ''}`}
+          onPress={() => openDesigner(summary.id)}
+          onLongPress={() => onOpenMenu(summary)}
+          style={styles.card}
+        >
+          <View style={[styles.thumbnail, !summary.isReadable && styles.unreadableThumbnail]}>
+            {!summary.isReadable && (
+              <Icon icon={FileExclamationPoint} color="warning" size="extraLarge" />
+            )}
+          </View>
+          <View style={styles.texts}>
+            <Text variant="bodyStrong" align="left" numberOfLines={2} style={styles.name}>
+              {name}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {details}
+            </Text>
+            <View style={styles.badges}>
+              <Badge {...badge} />
+              {hasFailedSave && <Badge label="Unsaved changes" tone="error" icon={CircleAlert} />}
+            </View>
+          </View>
+        </PressableCard>
+        <IconButton
+          icon={EllipsisVertical}
+          label={`Options for ${name}`}
+          color="textSecondary"
+          onPress={() => onOpenMenu(summary)}
+          style={styles.menuButton}
+        />
+      </SwipeToDelete>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  thumbnail: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: '27%',
+    maxWidth: 104,
+    aspectRatio: 1,
+    borderRadius: radii.small,
+    backgroundColor: colors.background,
+  },
+  unreadableThumbnail: { backgroundColor: colors.warningContainer },
+  texts: { flex: 1 },
+  name: { marginRight: spacing.xl },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.sm },
+  // A sibling of the card, because screen readers cannot reach a button inside another button.
+  menuButton: { position: 'absolute', top: spacing.xs, right: 0 },
+}));

@@ -1,0 +1,61 @@
+import DatabaseX from 'lucide-react-native/icons/database-x';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+
+import {
+  Button,
+  LargeTitleHeader,
+  LoadingState,
+  MessageState,
+  Screen,
+  type Action,
+} from '../../../ui';
+import { SaveFailureBanner } from '../drafts/SaveFailureBanner';
+import { NewCaseSheet } from '../forms/NewCaseSheet';
+import { CaseList } from './CaseList';
+import { useCaseSummaries } from './useCaseSummaries';
+
+export function CasesScreen(): ReactElement {
+  const { result, retryRead } = useCaseSummaries();
+  const [isCreating, setIsCreating] = useState(false);
+  const summaries = result?.unwrapOr([]) ?? [];
+  const hasCases = summaries.length > 0;
+  const newCaseAction: Action = {
+    label: 'New case',
+    icon: Plus,
+    onPress: () => setIsCreating(true),
+  };
+
+  return (
+    <Screen
+      hasTabBar
+      header={
+        <LargeTitleHeader
+          title="Cases"
+          actions={hasCases && <Button size="compact" {...newCaseAction} />}
+        />
+      }
+      overlay={<NewCaseSheet visible={isCreating} onClose={() => setIsCreating(false)} />}
+    >
+      <SaveFailureBanner />
+      {result === null && <LoadingState label="Loading cases" />}
+      {result?.isErr() && (
+        <MessageState
+          icon={DatabaseX}
+          tone="error"
+          title="Your cases could not be loaded"
+          message="Nothing has been deleted. Check that your device has free storage, then retry."
+          action={{ label: 'Retry', onPress: retryRead }}
+        />
+      )}
+      {result?.isOk() && !hasCases && (
+        <MessageState
+          title="No cases yet"
+          message="Start a case, tap the missing teeth, and see its class and framework."
+          action={newCaseAction}
+        />
+      )}
+      {hasCases && <CaseList summaries={summaries} />}
+    </Screen>
+  );
+}
