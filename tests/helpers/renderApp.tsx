@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import type { ReactElement } from 'react';
 
 import { storeInitialData, type InitialData } from '../../dev/initialData';
 import { ServicesProvider } from '../../src/services';
@@ -11,6 +12,8 @@ interface RenderAppOptions extends InitialData {
   readonly services?: TestServices;
   /** A function receives the IDs of `cases`, so that it can link to one of them. */
   readonly initialUrl?: string | ((caseIds: string[]) => string);
+  /** Routes to add to those of the app, keyed by path without the leading slash. */
+  readonly extraRoutes?: Record<string, () => ReactElement>;
 }
 
 export interface RenderedApp {
@@ -25,12 +28,14 @@ export interface RenderedApp {
 export async function renderApp({
   services = createTestServices(),
   initialUrl = '/',
+  extraRoutes = {},
   ...initialData
 }: RenderAppOptions = {}): Promise<RenderedApp> {
   // WatermelonDB starts a queued writer from a timer, which an earlier render may have left faked.
   jest.useRealTimers();
   const caseIds = await storeInitialData(services.database, initialData);
-  const { getPathname } = renderRouter('src/app', {
+  const routes = { appDir: 'src/app', overrides: extraRoutes };
+  const { getPathname } = renderRouter(routes, {
     initialUrl: typeof initialUrl === 'string' ? initialUrl : initialUrl(caseIds),
     wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
   });

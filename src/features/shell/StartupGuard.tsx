@@ -18,6 +18,9 @@ const FONT_SOURCES = {
   [fontFamilies.bold]: Inter_700Bold,
 };
 
+/** After a failed migration, WatermelonDB's iOS bridge never settles a query. */
+const DATABASE_OPEN_TIMEOUT_MS = 10_000;
+
 // Called at module scope, because the splash screen may hide before the first effect runs.
 void SplashScreen.preventAutoHideAsync();
 
@@ -27,13 +30,21 @@ export function StartupGuard({ children }: { children: ReactNode }): ReactElemen
   const showToast = useToast();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const [settingsResult, setSettingsResult] = useState<Result<Settings, StorageError>>();
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+  const isQueryPending = settingsResult === undefined && !hasTimedOut;
   // After a font error, text falls back to the system font.
-  const isReady = (areFontsLoaded || fontError !== null) && settingsResult !== undefined;
+  const isReady = (areFontsLoaded || fontError !== null) && !isQueryPending;
 
   useEffect(() => {
     // Observed queries swallow errors, so this awaited query is what detects a failed open.
     void loadSettings(database).then(setSettingsResult);
   }, [database]);
+
+  useEffect(() => {
+    if (!isQueryPending) return;
+    const timeoutId = setTimeout(() => setHasTimedOut(true), DATABASE_OPEN_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isQueryPending]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -46,6 +57,6 @@ export function StartupGuard({ children }: { children: ReactNode }): ReactElemen
   }
 
   if (!isReady) return null;
-  if (settingsResult.isErr()) return <DatabaseErrorScreen onRetry={handleRetry} />;
+  if (!settingsResult?.isOk()) return <DatabaseErrorScreen onRetry={handleRetry} />;
   return <SettingsProvider initialSettings={settingsResult.value}>{children}</SettingsProvider>;
 }
