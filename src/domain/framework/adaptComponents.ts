@@ -1,11 +1,11 @@
-import { differenceBy, partition } from 'es-toolkit/array';
+import { differenceBy, partition, uniq } from 'es-toolkit/array';
 
-import { formatToothList, type Notation } from '../dentition/notation';
-import { groupConsecutivePositions } from '../dentition/teeth';
+import { formatList, formatToothList, type Notation } from '../dentition/notation';
+import { groupConsecutivePositions, sortPositions, type Arch } from '../dentition/teeth';
 import type { ArchAnalysis } from '../kennedy/analyzeArch';
 import { findPairedMolar, replanClasp } from './claspPlan';
 import { addComponent, replaceComponent, type FrameworkState } from './componentEdits';
-import { formatComponentTitle, getComponentLabel } from './componentLabels';
+import { COMPONENT_TYPE_LABELS } from './componentLabels';
 import {
   filterComponents,
   findClasp,
@@ -41,6 +41,17 @@ function trimComponent(component: Component, validPositions: readonly number[]):
   }
 }
 
+function describeRemoval(
+  arch: Arch,
+  parts: readonly Component[],
+  notation: Notation,
+): string | null {
+  if (parts.length === 0) return null;
+  const labels = uniq(parts.map((part) => COMPONENT_TYPE_LABELS[part.type].toLowerCase()));
+  const positions = sortPositions(uniq(parts.flatMap((part) => part.toothPositions)));
+  return `Removed the ${formatList(labels)} on ${formatToothList(arch, positions, notation)}.`;
+}
+
 /** Removes or trims the components that are impossible in `analysis`, and keeps all others. */
 export function removeImpossibleComponents(
   analysis: ArchAnalysis,
@@ -50,27 +61,20 @@ export function removeImpossibleComponents(
   if (analysis.remainingPositions.length === 0 && components.length > 0) {
     return { components: [], notice: 'No tooth is left, so the framework was removed.' };
   }
-  const { arch } = analysis.dentition;
-  const removedTitles: string[] = [];
-  const trimNotices: string[] = [];
+  const removedParts: Component[] = [];
   const adaptedComponents = components.flatMap((component) => {
     const [validPositions, invalidPositions] = partition(
       component.toothPositions,
       (position) => findToothProblem(analysis, component, position, notation) === null,
     );
     if (invalidPositions.length === 0) return [component];
-    const remainder = trimComponent(component, validPositions);
-    if (remainder.length === 0) {
-      removedTitles.push(formatComponentTitle(arch, component, notation));
-    } else {
-      const teeth = formatToothList(arch, invalidPositions, notation);
-      trimNotices.push(`${getComponentLabel(component)} trimmed at ${teeth}.`);
-    }
-    return remainder;
+    removedParts.push({ ...component, toothPositions: invalidPositions });
+    return trimComponent(component, validPositions);
   });
-  const removalNotices = removedTitles.length > 0 ? [`Removed: ${removedTitles.join('; ')}.`] : [];
-  const notices = [...removalNotices, ...trimNotices];
-  return { components: adaptedComponents, notice: notices.length > 0 ? notices.join(' ') : null };
+  return {
+    components: adaptedComponents,
+    notice: describeRemoval(analysis.dentition.arch, removedParts, notation),
+  };
 }
 
 /**

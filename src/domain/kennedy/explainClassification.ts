@@ -27,7 +27,7 @@ export function assignSpanRoles(spans: readonly Span[]): SpanRoles {
 }
 
 export function formatSpanList(arch: Arch, spans: readonly Span[], notation: Notation): string {
-  return formatList(spans.map((span) => formatToothRange(arch, span.positions, notation)));
+  return formatList(spans.map((span) => formatToothRange(arch, span.saddlePositions, notation)));
 }
 
 function describeModifications(arch: Arch, spans: readonly Span[], notation: Notation): string {

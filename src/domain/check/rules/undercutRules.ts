@@ -22,6 +22,7 @@ function checkRequiredRest(context: CheckContext, claspedTooth: ClaspedTooth): F
     ruleId: 'clasp-undercut-mismatch',
     severity: 'error',
     toothPosition: position,
+    component: context.seats.find((seat) => seat.position === position)?.component,
     message: `To use this undercut, ${CLASP_TABLE[clasp.detail].phrase} needs a ${rest.detail} rest, which ${context.formatTooth(position)} does not have.`,
     ...createAddRestsFix(context, [rest]),
   };
