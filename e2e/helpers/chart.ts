@@ -1,0 +1,50 @@
+import type { Page } from '@playwright/test';
+
+import type { Arch } from '../../src/domain';
+import {
+  CHART_TEST_ID,
+  getArchCenterViewPoint,
+  getSurfaceViewPoint,
+  type ToothSurface,
+} from '../../tests/helpers/chartPoints';
+import { longPressPoint, type Point } from './touch';
+
+async function getScreenPoint(
+  page: Page,
+  getViewPoint: (chartWidth: number) => Point,
+): Promise<Point> {
+  const chart = page.getByTestId(CHART_TEST_ID).filter({ visible: true }).last();
+  // This also waits until the chart has stopped moving.
+  await chart.scrollIntoViewIfNeeded();
+  const box = await chart.boundingBox();
+  if (box === null) throw new Error(`${chart} has no bounding box because it is not visible.`);
+  const { x, y } = getViewPoint(box.width);
+  return { x: box.x + x, y: box.y + y };
+}
+
+export async function tapTooth(
+  page: Page,
+  fdiNumber: number,
+  surface?: ToothSurface,
+): Promise<void> {
+  const { x, y } = await getScreenPoint(page, (width) =>
+    getSurfaceViewPoint(width, fdiNumber, surface),
+  );
+  await page.touchscreen.tap(x, y);
+}
+
+export async function longPressTooth(
+  page: Page,
+  fdiNumber: number,
+  surface?: ToothSurface,
+): Promise<void> {
+  const point = await getScreenPoint(page, (width) =>
+    getSurfaceViewPoint(width, fdiNumber, surface),
+  );
+  await longPressPoint(page, point);
+}
+
+export async function tapArchCenter(page: Page, arch: Arch): Promise<void> {
+  const { x, y } = await getScreenPoint(page, (width) => getArchCenterViewPoint(width, arch));
+  await page.touchscreen.tap(x, y);
+}

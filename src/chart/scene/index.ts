@@ -1,0 +1,10 @@
+// This entry imports no React Native, so that Node can load it.
+
+export { listComponentAnchors, type ComponentAnchor } from './anchors';
+export { buildScene, type Scene, type SceneOptions } from './buildScene';
+export type { Box } from './geometry/points';
+export type { ChartHit } from './hitTest';
+export { getSideLabelBox, getToothNumberBox } from './overlays/labels';
+export type { ChartTarget, ToothHighlight } from './overlays/markers';
+export { renderSceneContent, renderSceneToSvg } from './renderSceneToSvg';
+export { CHART_ASPECT_RATIO, getCloseUpViewBox, getToothViewPoint } from './viewBoxes';

@@ -1,0 +1,64 @@
+import {
+  getRestPoint,
+  isSameComponent,
+  type Arch,
+  type Component,
+  type RestSurface,
+} from '../../../domain';
+import { toneColors, type Tone } from '../../../ui/tokens';
+import { formatCrownRing, getCrownPath } from '../anatomy/crowns';
+import type { FrameworkPart } from '../framework/parts';
+import { formatOutline } from '../geometry/outlines';
+import { formatCircle } from '../geometry/paths';
+import { memoizeByArguments } from '../memoizeByArguments';
+import { mergePaths, type PathShape } from '../shapes';
+
+export interface ToothHighlight {
+  readonly position: number;
+  readonly tone: Tone;
+}
+
+/** A place that accepts the current tool: the whole tooth, or one of its surfaces. */
+export interface ChartTarget {
+  readonly position: number;
+  readonly surface?: RestSurface | 'lingual';
+}
+
+const HIGHLIGHT_OUTSET_MM = 1.7;
+const SURFACE_TARGET_RADIUS_MM = 1.15;
+
+export const drawHighlight = memoizeByArguments(
+  (arch: Arch, position: number, tone: Tone): PathShape => ({
+    path: formatCrownRing(arch, position, HIGHLIGHT_OUTSET_MM),
+    fill: toneColors[tone].foreground,
+    fillOpacity: 0.12,
+    stroke: toneColors[tone].foreground,
+    strokeWidth: 0.55,
+  }),
+);
+
+export function drawTargets(arch: Arch, targets: readonly ChartTarget[]): PathShape[] {
+  const paths = targets.map(({ position, surface }) => {
+    if (surface === undefined) return getCrownPath(arch, position);
+    const center = getRestPoint(arch, position, surface === 'lingual' ? 'cingulum' : surface);
+    return formatCircle(center, SURFACE_TARGET_RADIUS_MM);
+  });
+  return mergePaths(paths, {
+    fill: 'chartMarker',
+    fillOpacity: 0.2,
+    stroke: 'chartMarker',
+    strokeWidth: 0.4,
+  });
+}
+
+export function drawSelection(parts: readonly FrameworkPart[], component: Component): PathShape[] {
+  const paths = parts
+    .filter((part) => isSameComponent(part.component, component))
+    .flatMap((part) => part.geometry.outlines.map(formatOutline));
+  return mergePaths(paths, {
+    fill: 'chartMarker',
+    fillOpacity: 0.35,
+    stroke: 'chartMarker',
+    strokeWidth: 0.55,
+  });
+}
