@@ -38,5 +38,14 @@ export * from './check/checkDesign';
 export * from './check/findings';
 export * from './check/ruleTable';
 
+export { MAX_QUIZ_MODIFICATION_COUNT } from './practice/classItem';
+export * from './practice/explainAnswer';
+export * from './practice/flaws';
+export * from './practice/items';
 export * from './practice/random';
+export * from './practice/reviewItem';
+export * from './practice/rounds';
+export { keepUndercuts } from './practice/survey';
+export * from './practice/surveyedCase';
+export * from './practice/topicAccuracy';
 export * from './practice/topics';

@@ -1,0 +1,202 @@
+import type { RuleId } from '../check/ruleTable';
+import type { ClinicalCondition } from '../dentition/dentition';
+import { getSide, isAnterior, SIDES } from '../dentition/teeth';
+import {
+  createComponent,
+  filterComponents,
+  findClasp,
+  findMajorConnector,
+  type Clasp,
+  type ClaspType,
+  type Component,
+  type MajorConnectorType,
+  type Rest,
+} from '../framework/components';
+import type { FrameworkState } from '../framework/componentEdits';
+import { findFulcrumLine, getDistanceInFront } from '../framework/fulcrumLine';
+import { MIN_INDIRECT_RETENTION_MM } from '../framework/indirectRetention';
+import { getRestPoint, hasRestSeat, listRestSeats } from '../framework/restSeats';
+import { getAbutment } from '../kennedy/analyzeArch';
+
+/** Removes `component`, or replaces it when `replacement` is set. */
+export interface ComponentChange {
+  readonly component: Component;
+  readonly replacement?: Component;
+}
+
+/** The changes that together make one error. The first one's component is its subject. */
+export type Mutation = readonly ComponentChange[];
+
+interface FlawDefinition {
+  /** The clinical condition without which the mutation is not an error. */
+  readonly condition?: ClinicalCondition;
+  readonly listMutations: (framework: FrameworkState) => Mutation[];
+}
+
+function createRemoval(components: readonly Component[]): Mutation {
+  return components.map((component) => ({ component }));
+}
+
+function changeDetail<Changed extends Component>(
+  component: Changed,
+  detail: Changed['detail'],
+): ComponentChange {
+  return {
+    component,
+    replacement: createComponent(component.type, component.toothPositions, detail, 'manual'),
+  };
+}
+
+function listClasps({ components }: FrameworkState, claspTypes: readonly ClaspType[]): Clasp[] {
+  return filterComponents(components, 'clasp').filter(({ detail }) => claspTypes.includes(detail));
+}
+
+function listClaspRests({ components }: FrameworkState, clasp: Clasp): Rest[] {
+  return filterComponents(components, 'rest').filter((rest) =>
+    clasp.toothPositions.includes(rest.toothPositions[0]),
+  );
+}
+
+function isOnPosteriorTooth(component: Component): boolean {
+  return !isAnterior(component.toothPositions[0]);
+}
+
+/** A plate hides the minor connectors, and some schools credit it with indirect retention. */
+function hasPlate({ components }: FrameworkState): boolean {
+  const connectorType = findMajorConnector(components)?.detail;
+  return connectorType === 'lingualPlate' || connectorType === 'fullPalate';
+}
+
+function listMeshworkRemovals({ components }: FrameworkState): Mutation[] {
+  return filterComponents(components, 'meshwork').map((meshwork) => createRemoval([meshwork]));
+}
+
+/** Only a tooth that borders no span is left visibly detached. */
+function listMinorConnectorRemovals(framework: FrameworkState): Mutation[] {
+  if (hasPlate(framework)) return [];
+  return filterComponents(framework.components, 'minorConnector')
+    .filter(({ toothPositions }) =>
+      toothPositions.every(
+        (position) => getAbutment(framework.analysis, position).role === 'auxiliary',
+      ),
+    )
+    .map((connector) => createRemoval([connector]));
+}
+
+function listClaspRestRemovals(framework: FrameworkState): Mutation[] {
+  return listClasps(framework, ['akers', 'ring', 'rpi', 'rpa'])
+    .filter(isOnPosteriorTooth)
+    .map((clasp) => createRemoval(listClaspRests(framework, clasp)));
+}
+
+/** A rest on the next tooth could be said to support the saddle, so there must be none. */
+function listAbutmentRestRemovals({ components }: FrameworkState): Mutation[] {
+  const seats = listRestSeats(components);
+  return filterComponents(components, 'rest')
+    .filter(
+      ({ toothPositions: [position] }) =>
+        !findClasp(components, position) &&
+        !hasRestSeat(seats, position - 1) &&
+        !hasRestSeat(seats, position + 1),
+    )
+    .map((rest) => createRemoval([rest]));
+}
+
+/** Some schools omit a retainer that lies close to the fulcrum line, so it must lie well in front. */
+function listIndirectRetainerRemovals(framework: FrameworkState): Mutation[] {
+  const { analysis, components } = framework;
+  const line = findFulcrumLine(analysis, components);
+  if (line === null || hasPlate(framework)) return [];
+  const hasLeverage = listRestSeats(components)
+    .filter((seat) => seat.isIndirectRetainer)
+    .map((seat) => getRestPoint(analysis.dentition.arch, seat.position, seat.surface))
+    .some((point) => getDistanceInFront(line, point) >= MIN_INDIRECT_RETENTION_MM);
+  return hasLeverage ? [createRemoval(filterComponents(components, 'indirectRetainer'))] : [];
+}
+
+function listSideClaspRemovals({ components }: FrameworkState): Mutation[] {
+  const clasps = filterComponents(components, 'clasp');
+  return SIDES.map((side) =>
+    createRemoval(clasps.filter((clasp) => getSide(clasp.toothPositions[0]) === side)),
+  );
+}
+
+function moveRestDistally(framework: FrameworkState, clasp: Clasp): Mutation {
+  return listClaspRests(framework, clasp).map((rest) => changeDetail(rest, 'distal'));
+}
+
+function listDistalRestMutations(framework: FrameworkState): Mutation[] {
+  return listClasps(framework, ['rpi', 'rpa'])
+    .filter(isOnPosteriorTooth)
+    .map((clasp) => moveRestDistally(framework, clasp));
+}
+
+function listRigidClaspMutations(framework: FrameworkState): Mutation[] {
+  return listClasps(framework, ['rpi', 'rpa'])
+    .filter(isOnPosteriorTooth)
+    .map((clasp) => [changeDetail(clasp, 'akers'), ...moveRestDistally(framework, clasp)]);
+}
+
+function listCanineRingMutations(framework: FrameworkState): Mutation[] {
+  return listClasps(framework, ['rpi', 'rpa', 'akers'])
+    .filter((clasp) => !isOnPosteriorTooth(clasp))
+    .map((clasp) => [changeDetail(clasp, 'ring')]);
+}
+
+function listBarClaspMutations(framework: FrameworkState): Mutation[] {
+  return listClasps(framework, ['rpa']).map((clasp) => [changeDetail(clasp, 'rpi')]);
+}
+
+/** These two clasps mark an undercut next to the span, which an Akers arm cannot reach. */
+function listUndercutMismatches(framework: FrameworkState): Mutation[] {
+  return listClasps(framework, ['ring', 'reverseAkers']).map((clasp) => {
+    const { adjacentHalf } = getAbutment(framework.analysis, clasp.toothPositions[0]);
+    const farRests = listClaspRests(framework, clasp).filter(
+      (rest) => rest.detail !== adjacentHalf,
+    );
+    return [changeDetail(clasp, 'akers'), ...createRemoval(farRests)];
+  });
+}
+
+function listConnectorMutations(
+  { components }: FrameworkState,
+  connectorType: MajorConnectorType,
+): Mutation[] {
+  return filterComponents(components, 'majorConnector').map((connector) => [
+    changeDetail(connector, connectorType),
+  ]);
+}
+
+function listLingualBarMutations(framework: FrameworkState): Mutation[] {
+  return listConnectorMutations(framework, 'lingualBar');
+}
+
+function listTorusCoverageMutations(framework: FrameworkState): Mutation[] {
+  const isToothSupported = framework.analysis.kennedyClass === 'III';
+  return listConnectorMutations(framework, isToothSupported ? 'palatalStrap' : 'fullPalate');
+}
+
+const FLAW_DEFINITIONS = {
+  'meshwork-missing': { listMutations: listMeshworkRemovals },
+  'minor-connector-missing': { listMutations: listMinorConnectorRemovals },
+  'clasp-without-rest': { listMutations: listClaspRestRemovals },
+  'abutment-without-rest': { listMutations: listAbutmentRestRemovals },
+  'indirect-retainer-missing': { listMutations: listIndirectRetainerRemovals },
+  'cross-arch-retention-missing': { listMutations: listSideClaspRemovals },
+  'extension-rigid-clasp': { listMutations: listRigidClaspMutations },
+  'mesial-rest-required': { listMutations: listDistalRestMutations },
+  'ring-clasp-not-molar': { listMutations: listCanineRingMutations },
+  'bar-clasp-soft-tissue': { condition: 'shallowVestibule', listMutations: listBarClaspMutations },
+  'clasp-undercut-mismatch': { listMutations: listUndercutMismatches },
+  'lingual-bar-clearance': {
+    condition: 'lingualPlateNeeded',
+    listMutations: listLingualBarMutations,
+  },
+  'torus-coverage': { condition: 'palatalTorus', listMutations: listTorusCoverageMutations },
+} satisfies Partial<Record<RuleId, FlawDefinition>>;
+
+/** A kind of injected error, named after the check rule that reports it. */
+export type FlawRuleId = keyof typeof FLAW_DEFINITIONS;
+
+/** Holds only errors that no school accepts and that show on a phone-sized chart. */
+export const FLAW_TABLE: Record<FlawRuleId, FlawDefinition> = FLAW_DEFINITIONS;

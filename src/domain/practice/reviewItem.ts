@@ -1,0 +1,66 @@
+import { groupBy, uniq } from 'es-toolkit/array';
+
+import { RULE_TABLE } from '../check/ruleTable';
+import { getTooth, type Dentition, type ToothState } from '../dentition/dentition';
+import { formatList, formatToothList, type Notation } from '../dentition/notation';
+import { formatUndercutDepth, UNDERCUT_LABELS } from '../dentition/undercuts';
+import { getComponentLabel } from '../framework/componentLabels';
+import { filterComponents, type Clasp } from '../framework/components';
+import type { Design } from '../framework/design';
+import { generateFlawedCase, type FlawRuleId } from './flaws';
+import type { ReviewItem, Verdict } from './items';
+import type { RandomSource } from './random';
+
+/**
+ * A correct card shows a case that could have had the flaw of `ruleId`. Both verdicts therefore
+ * draw on the same cases, and neither a class nor a clinical condition predicts the answer.
+ */
+export function generateReviewItem(
+  random: RandomSource,
+  ruleId: FlawRuleId,
+  correctAnswer: Verdict,
+): ReviewItem {
+  const flawedCase = generateFlawedCase(random, ruleId);
+  return {
+    mode: 'approveReturn',
+    topic: RULE_TABLE[ruleId].topic,
+    design: correctAnswer === 'return' ? flawedCase.flawedDesign : flawedCase.correctDesign,
+    correctAnswer,
+    flawedCase,
+  };
+}
+
+export interface ClaspSummary {
+  /** Example: "RPI on 45 and 35". */
+  readonly title: string;
+  /** Example: "mesiobuccal 0.25 mm". */
+  readonly undercuts: string;
+}
+
+function formatUndercut({ undercutLocation, undercutDepth }: ToothState): string {
+  return `${UNDERCUT_LABELS[undercutLocation].toLowerCase()} ${formatUndercutDepth(undercutDepth)}`;
+}
+
+function formatClaspUndercuts(dentition: Dentition, { toothPositions }: Clasp): string {
+  return formatList(
+    uniq(toothPositions.map((position) => formatUndercut(getTooth(dentition, position)))),
+  );
+}
+
+/** Lists the clasps of a card. Clasps of one type in equal undercuts share an entry. */
+export function summarizeClasps(
+  { dentition, components }: Design,
+  notation: Notation,
+): ClaspSummary[] {
+  const groups = groupBy(
+    filterComponents(components, 'clasp'),
+    (clasp) => `${clasp.detail}:${formatClaspUndercuts(dentition, clasp)}`,
+  );
+  return Object.values(groups).map((clasps) => {
+    const positions = clasps.flatMap((clasp) => clasp.toothPositions);
+    return {
+      title: `${getComponentLabel(clasps[0])} on ${formatToothList(dentition.arch, positions, notation)}`,
+      undercuts: formatClaspUndercuts(dentition, clasps[0]),
+    };
+  });
+}
