@@ -3,7 +3,9 @@ export * from './renderApp';
 
 export * from './chartGestures';
 export { allowConsoleError } from './consoleErrors';
+export * from './databaseFaults';
 export * from './deviceEvents';
 export * from './seededRandom';
+export * from './storedCases';
 export * from './testDatabase';
 export * from './testServices';
