@@ -8,7 +8,7 @@ import {
 import { toneColors } from '../../ui/tokens';
 import { drawSoftTissue } from './anatomy/softTissue';
 import { drawTeeth, drawThumbnailTeeth } from './anatomy/teeth';
-import { drawFramework } from './framework/drawFramework';
+import { buildFrameworkParts, drawFramework } from './framework/drawFramework';
 import type { FrameworkPart } from './framework/parts';
 import type { Box } from './geometry/points';
 import { drawFulcrumLine } from './overlays/fulcrumLine';
@@ -67,7 +67,7 @@ export function buildScene(
   const { arch } = dentition;
   const { notation, highlights = [] } = options;
   const analysis = analyzeArch(dentition);
-  const parts: FrameworkPart[] = [];
+  const parts = buildFrameworkParts(analysis, components);
   return {
     arch,
     viewBox: notation ? LABELLED_VIEW_BOXES[arch] : UNLABELLED_VIEW_BOXES[arch],

@@ -2,7 +2,14 @@ import type { Component, Point } from '../../../domain';
 import { formatOutline, orientOutline, type Outline } from '../geometry/outlines';
 
 /** The paint layers of a framework. Each layer of all parts is drawn as one path. */
-export type PartLayer = 'acrylicBase' | 'casting' | 'finishLine' | 'wire' | 'rest' | 'retentiveTip';
+export type PartLayer =
+  | 'acrylicBase'
+  | 'casting'
+  | 'finishLine'
+  | 'wire'
+  | 'rest'
+  | 'indirectRetainerMark'
+  | 'retentiveTip';
 
 export interface PartGeometry {
   /** The silhouette of the metal, for hit-testing and selection. */

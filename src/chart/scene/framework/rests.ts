@@ -1,0 +1,84 @@
+import {
+  filterComponents,
+  getRestPoint,
+  getToothPoint,
+  type Arch,
+  type RestSurface,
+} from '../../../domain';
+import type { CrownPoint } from '../anatomy/crownTemplates';
+import { formatOutline } from '../geometry/outlines';
+import { formatPolyline } from '../geometry/paths';
+import { memoizeByArguments } from '../memoizeByArguments';
+import type { FrameworkContext } from './context';
+import type { FrameworkPart, PartGeometry } from './parts';
+
+/** A spoon: widest at the marginal ridge, with its apex in the fossa. */
+// prettier-ignore
+const DISTAL_REST: readonly CrownPoint[] = [
+  [1.02, 0.12], [0.96, 0.42], [0.62, 0.33], [0.24, 0.1],
+  [0.24, -0.1], [0.62, -0.33], [0.96, -0.42], [1.02, -0.12],
+];
+
+/** A chevron that points to the incisal edge. */
+// prettier-ignore
+const CINGULUM_REST: readonly CrownPoint[] = [
+  [0, -0.12], [0.3, -0.3], [0.66, -0.56], [0.46, -0.9],
+  [0, -0.72], [-0.46, -0.9], [-0.66, -0.56], [-0.3, -0.3],
+];
+
+const REST_TEMPLATES: Record<RestSurface, readonly CrownPoint[]> = {
+  mesial: DISTAL_REST.map(([distal, buccal]) => [-distal, buccal]),
+  distal: DISTAL_REST,
+  cingulum: CINGULUM_REST,
+};
+
+const DIAMOND_RADIUS_MM = 0.72;
+
+/** A cingulum rest's seat point is too near its lingual edge to centre the diamond. */
+const CINGULUM_DIAMOND_CENTER: CrownPoint = [0, -0.47];
+
+const getRestGeometry = memoizeByArguments(
+  (arch: Arch, position: number, surface: RestSurface): PartGeometry => {
+    const outline = REST_TEMPLATES[surface].map((point) => getToothPoint(arch, position, ...point));
+    return {
+      outlines: [outline],
+      anchor: getRestPoint(arch, position, surface),
+      paths: { rest: formatOutline(outline) },
+    };
+  },
+);
+
+/** An indirect retainer is a rest that is marked with a diamond. */
+const getIndirectRetainerGeometry = memoizeByArguments(
+  (arch: Arch, position: number, surface: RestSurface): PartGeometry => {
+    const rest = getRestGeometry(arch, position, surface);
+    const { x, y } =
+      surface === 'cingulum'
+        ? getToothPoint(arch, position, ...CINGULUM_DIAMOND_CENTER)
+        : rest.anchor;
+    const diamond = formatPolyline([
+      { x, y: y - DIAMOND_RADIUS_MM },
+      { x: x + DIAMOND_RADIUS_MM, y },
+      { x, y: y + DIAMOND_RADIUS_MM },
+      { x: x - DIAMOND_RADIUS_MM, y },
+    ]);
+    return { ...rest, paths: { ...rest.paths, indirectRetainerMark: diamond } };
+  },
+);
+
+export function buildRestParts({ arch, components, seats }: FrameworkContext): FrameworkPart[] {
+  const rests = filterComponents(components, 'rest').map((component) => {
+    const [position] = component.toothPositions;
+    return { component, position, geometry: getRestGeometry(arch, position, component.detail) };
+  });
+  const indirectRetainers = filterComponents(components, 'indirectRetainer').flatMap((component) =>
+    seats
+      .filter((seat) => seat.isIndirectRetainer && component.toothPositions.includes(seat.position))
+      .map(({ position, surface }) => ({
+        component,
+        position,
+        geometry: getIndirectRetainerGeometry(arch, position, surface),
+      })),
+  );
+  return [...rests, ...indirectRetainers];
+}
