@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { MaxFontScaleContext } from './FixedBar';
 import { useTheme } from './theme';
 import { typography, type ColorName, type TextVariant } from './tokens';
 
@@ -21,9 +22,13 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = Math.min(
+    use(MaxFontScaleContext),
+    MAX_FONT_SIZE_POINTS / typography[variant].fontSize,
+  );
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SIZE_POINTS / typography[variant].fontSize}
+      maxFontSizeMultiplier={maxFontScale}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -5,6 +5,7 @@ export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button, type Action } from './Button';
 export { Card, PressableCard } from './Card';
+export { FixedBar } from './FixedBar';
 export { Icon, type IconComponent } from './Icon';
 export { IconButton } from './IconButton';
 export { ListGroup, ListRow, SectionHeader } from './List';
@@ -23,6 +24,7 @@ export { ToggleChip } from './ToggleChip';
 export { Touchable, type PressHandler } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { useBackHandler } from './useBackHandler';
+export { useStableCallback } from './useStableCallback';
 
 export { InlineSheet } from './overlays/InlineSheet';
 export { useConfirm, useToast, type ConfirmOptions } from './overlays/overlayContext';

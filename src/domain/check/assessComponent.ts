@@ -105,7 +105,12 @@ export function assessComponent(
   };
 }
 
-function listVariants(analysis: ArchAnalysis, component: Component, position: number): Component[] {
+/** Returns every clasp type, rest surface or major connector type for the place of `component`. */
+export function listVariants(
+  analysis: ArchAnalysis,
+  component: Component,
+  position: number,
+): Component[] {
   switch (component.type) {
     case 'clasp':
       return CLASP_TYPES.map((claspType) => createManualClasp(analysis, position, claspType));

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  formatList,
+  getComponentLabel,
+  SUITABILITY_LABELS,
+  type Assessment,
+  type Suitability,
+} from '../../../domain';
+import { Card, Icon, radii, spacing, Text } from '../../../ui';
+import { TONE_ICONS } from '../editor/toneIcons';
+
+export const SUITABILITY_TONES: Record<Suitability, keyof typeof TONE_ICONS> = {
+  best: 'success',
+  acceptable: 'tip',
+  unsuitable: 'error',
+  impossible: 'error',
+};
+
+const ALTERNATIVE_GROUPS = [
+  { suitability: 'best', prefix: SUITABILITY_LABELS.best },
+  { suitability: 'acceptable', prefix: 'Also acceptable' },
+] as const;
+
+interface AssessmentCardProps {
+  assessment: Assessment;
+  /** May include `assessment` itself. */
+  alternatives: readonly Assessment[];
+}
+
+/** Example: "Best choice: RPI. Acceptable: RPA or I-bar." Empty without a suitable alternative. */
+function formatAlternatives({ assessment, alternatives }: AssessmentCardProps): string {
+  const others = alternatives.filter(
+    ({ component }) => component.detail !== assessment.component.detail,
+  );
+  const sentences = ALTERNATIVE_GROUPS.flatMap(({ suitability, prefix }) => {
+    const labels = others
+      .filter((other) => other.suitability === suitability)
+      .map(({ component }) => getComponentLabel(component));
+    return labels.length > 0 ? [`${prefix}: ${formatList(labels)}.`] : [];
+  });
+  return sentences.join(' ');
+}
+
+export function AssessmentCard(props: AssessmentCardProps): ReactElement {
+  const { component, suitability, reason } = props.assessment;
+  const tone = SUITABILITY_TONES[suitability];
+  const alternativesText = formatAlternatives(props);
+  return (
+    <Card tone={tone} style={styles.card}>
+      <View style={styles.titleRow}>
+        <Icon icon={TONE_ICONS[tone]} color={tone} />
+        <Text variant="bodyStrong" color={tone} style={styles.title}>
+          {getComponentLabel(component)} · {SUITABILITY_LABELS[suitability]}
+        </Text>
+      </View>
+      <Text variant="callout">{reason}</Text>
+      {alternativesText !== '' && <Text variant="calloutStrong">{alternativesText}</Text>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, padding: spacing.md, borderRadius: radii.button },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+});

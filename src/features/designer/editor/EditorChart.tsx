@@ -1,0 +1,84 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { InteractiveChart, type ChartHit } from '../../../chart';
+import { useServices } from '../../../services';
+import type { ChartInput } from './chartInput';
+import { listToolTargets } from './tools';
+import { formatToothLabel } from './toothLabels';
+import type { Editor } from './useEditor';
+
+export interface ChartOverlays {
+  readonly showFulcrumLine: boolean;
+  readonly showUndercuts: boolean;
+}
+
+interface EditorChartProps {
+  editor: Editor;
+  input: ChartInput;
+  overlays: ChartOverlays;
+  width: number;
+}
+
+export function EditorChart({ editor, input, overlays, width }: EditorChartProps): ReactElement {
+  const { haptics } = useServices();
+  const { design, analysis, notation, tool, claspType, sheet, feedback } = editor;
+  const { dentition, components } = design;
+  const isSheetOpen = sheet !== null;
+  const surveyedPosition = sheet?.type === 'undercut' ? sheet.position : null;
+
+  const targets = useMemo(
+    () =>
+      tool === 'teeth' || isSheetOpen
+        ? undefined
+        : listToolTargets(analysis, components, { type: tool, claspType }, notation),
+    [analysis, components, tool, claspType, notation, isSheetOpen],
+  );
+
+  const highlight = useMemo(() => {
+    if (surveyedPosition !== null) return { position: surveyedPosition, tone: 'primary' as const };
+    return feedback?.position ? { position: feedback.position, tone: feedback.tone } : undefined;
+  }, [surveyedPosition, feedback]);
+
+  function handleLongPress(hit: ChartHit): void {
+    haptics.playFeedback('tap');
+    input.onLongPress(hit);
+  }
+
+  function handleToothAction(position: number, actionName: string): void {
+    if (actionName === 'activate') {
+      input.onTap({
+        position,
+        half: 'mesial',
+        face: 'lingual',
+        component: null,
+        isArchCenter: false,
+      });
+    } else {
+      const action = input.listToothActions(position).find(({ label }) => label === actionName);
+      action?.onSelect();
+    }
+  }
+
+  return (
+    <InteractiveChart
+      width={width}
+      dentition={dentition}
+      components={components}
+      notation={notation}
+      {...overlays}
+      showUndercutDepths={overlays.showUndercuts}
+      targets={targets}
+      highlight={highlight}
+      selectedComponent={sheet?.type === 'component' ? sheet.component : undefined}
+      onTap={input.onTap}
+      onLongPress={handleLongPress}
+      describeTooth={(position) => ({
+        label: formatToothLabel(design, position, notation),
+        hint: tool === 'teeth' ? 'Switches between present and missing' : 'Uses the selected tool',
+        selected: highlight?.position === position,
+        actions: input.listToothActions(position).map(({ label }) => ({ name: label, label })),
+      })}
+      onToothAction={handleToothAction}
+    />
+  );
+}

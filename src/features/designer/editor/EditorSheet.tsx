@@ -1,0 +1,32 @@
+import { useIsFocused } from 'expo-router';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { InlineSheet } from '../../../ui';
+import { useEditorMetrics } from './useEditorMetrics';
+
+type SheetContent = Pick<
+  ComponentProps<typeof InlineSheet>,
+  'title' | 'subtitle' | 'headerAccessory' | 'children'
+>;
+
+interface EditorSheetProps {
+  /** Null closes the sheet, which keeps its last content while it slides out. */
+  content: SheetContent | null;
+  onClose: () => void;
+}
+
+const EMPTY_CONTENT: SheetContent = { title: '', children: null };
+
+export function EditorSheet({ content, onClose }: EditorSheetProps): ReactElement {
+  const isScreenFocused = useIsFocused();
+  const { maxSheetHeight } = useEditorMetrics();
+  return (
+    <InlineSheet
+      {...(content ?? EMPTY_CONTENT)}
+      visible={content !== null}
+      maxHeight={maxSheetHeight}
+      isScreenFocused={isScreenFocused}
+      onClose={onClose}
+    />
+  );
+}

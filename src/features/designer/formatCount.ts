@@ -1,0 +1,4 @@
+/** Examples: "1 error" and "2 warnings". `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

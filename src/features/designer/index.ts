@@ -1,0 +1,3 @@
+export { DesignEditor } from './DesignEditor';
+export { DesignerScreen } from './DesignerScreen';
+export { HistoryButtons } from './HistoryButtons';

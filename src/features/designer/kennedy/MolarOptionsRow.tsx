@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import type { MolarOption } from '../../../domain';
+import { Text, ToggleChip } from '../../../ui';
+import { ScrollRow } from '../editor/ScrollRow';
+import type { Editor } from '../editor/useEditor';
+import { formatCount } from '../formatCount';
+import { createMolarToggleEdit } from './molarOptionEdit';
+
+interface MolarOptionsRowProps {
+  options: readonly MolarOption[];
+  onEdit: Editor['commitEdits'];
+}
+
+export function MolarOptionsRow({ options, onEdit }: MolarOptionsRowProps): ReactElement {
+  const ignoredCount = options.filter(({ enabled }) => !enabled).length;
+  return (
+    <ScrollRow>
+      <Text variant="caption" color="textSecondary">
+        {ignoredCount > 0
+          ? `${formatCount(ignoredCount, 'molar')}\nignored`
+          : `${formatCount(options.length, 'molar')}\ncounted`}
+      </Text>
+      {options.map((option) => (
+        <ToggleChip
+          key={option.position}
+          label={option.label}
+          checked={option.enabled}
+          onChange={() => onEdit([createMolarToggleEdit(option)])}
+        />
+      ))}
+    </ScrollRow>
+  );
+}
