@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { OptionButton } from './OptionButton';
 import { spacing } from './tokens';
+
+/** The average glyph width of an option's label at a font scale of 1. */
+const CHARACTER_WIDTH_POINTS = 8;
 
 interface SegmentedChoiceProps<Value> {
   /** Names the group for screen readers. */
@@ -18,6 +21,10 @@ export function SegmentedChoice<Value extends string | number>({
   value,
   onChange,
 }: SegmentedChoiceProps<Value>): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  // One basis for all options gives them equal widths, and wraps the row when they do not fit.
+  const maxLabelLength = Math.max(...options.map((option) => option.label.length));
+  const flexBasis = maxLabelLength * CHARACTER_WIDTH_POINTS * fontScale + spacing.sm;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -27,7 +34,7 @@ export function SegmentedChoice<Value extends string | number>({
           selected={option.value === value}
           disabled={option.disabled}
           onPress={() => onChange(option.value)}
-          style={styles.option}
+          style={[styles.option, { flexBasis }]}
         />
       ))}
     </View>
@@ -36,5 +43,5 @@ export function SegmentedChoice<Value extends string | number>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  option: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  option: { flexGrow: 1, paddingHorizontal: 0 },
 });

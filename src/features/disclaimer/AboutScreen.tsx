@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
@@ -8,12 +9,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListGroup, ListRow, Screen, ScreenHeader, SectionHeader, spacing, Text } from '../../ui';
-import { DisclaimerNotice } from './DisclaimerNotice';
+import { DISCLAIMER_MESSAGE, DISCLAIMER_TITLE } from './disclaimerText';
+import { FrameworkIllustration } from './FrameworkIllustration';
 
 export function AboutScreen(): ReactElement {
   return (
     <Screen scrollable header={<ScreenHeader title="About and disclaimer" onBack={router.back} />}>
       <View style={styles.identity}>
+        <FrameworkIllustration style={styles.illustration} />
         <Text variant="title" align="center">
           Dental Design Learning
         </Text>
@@ -21,8 +24,8 @@ export function AboutScreen(): ReactElement {
           Version {Constants.expoConfig?.version}
         </Text>
       </View>
-      <DisclaimerNotice />
       <ListGroup>
+        <ListRow icon={GraduationCap} title={DISCLAIMER_TITLE} description={DISCLAIMER_MESSAGE} />
         <ListRow
           icon={Stethoscope}
           title="Not reviewed by a clinician"
@@ -52,5 +55,6 @@ export function AboutScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
+  identity: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.sm },
+  illustration: { width: 136, height: 112 },
 });

@@ -1,14 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, Screen, spacing, Text, type PressHandler } from '../../ui';
 import { DisclaimerNotice } from './DisclaimerNotice';
+import { FrameworkIllustration } from './FrameworkIllustration';
+
+/** Below this window width, the headline needs more than two lines at the display size. */
+const MIN_DISPLAY_HEADLINE_WIDTH_POINTS = 360;
 
 export function DisclaimerScreen({ onAccept }: { onAccept: PressHandler }): ReactElement {
+  const isNarrow = useWindowDimensions().width < MIN_DISPLAY_HEADLINE_WIDTH_POINTS;
   return (
     <Screen scrollable>
       <View style={styles.introduction}>
-        <Text role="heading" variant="display">
+        <FrameworkIllustration style={styles.illustration} />
+        <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
           Learn partial denture design by drawing it
         </Text>
         <Text color="textSecondary">
@@ -23,4 +29,5 @@ export function DisclaimerScreen({ onAccept }: { onAccept: PressHandler }): Reac
 
 const styles = StyleSheet.create({
   introduction: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.sm },
+  illustration: { flexGrow: 1, minHeight: 140, maxHeight: 360, marginHorizontal: -spacing.xl },
 });

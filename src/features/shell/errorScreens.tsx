@@ -7,10 +7,13 @@ import type { ReactElement } from 'react';
 import { MessageState, Screen, type Action, type PressHandler } from '../../ui';
 
 const CASES_PATH = '/';
-const OPEN_CASES_ACTION: Action = {
-  label: 'Go to Cases',
-  onPress: () => router.dismissTo(CASES_PATH),
-};
+const OPEN_CASES_ACTION: Action = { label: 'Go to Cases', onPress: openCasesTab };
+
+function openCasesTab(): void {
+  // dismissTo does not switch tabs when the stack has nothing to dismiss.
+  if (router.canDismiss()) router.dismissTo(CASES_PATH);
+  else router.navigate(CASES_PATH);
+}
 
 export function DatabaseErrorScreen({ onRetry }: { onRetry: PressHandler }): ReactElement {
   return (
@@ -19,7 +22,7 @@ export function DatabaseErrorScreen({ onRetry }: { onRetry: PressHandler }): Rea
         icon={DatabaseX}
         tone="error"
         title="Your data could not be opened"
-        message="Nothing has been deleted. Check that your device has free storage, then retry. If that does not help, close the app and open it again."
+        message="Nothing has been deleted. Free some storage, then retry. If that does not help, close the app and open it again."
         action={{ label: 'Retry', onPress: onRetry }}
       />
     </Screen>
@@ -48,7 +51,7 @@ export function NotFoundScreen(): ReactElement {
       <MessageState
         icon={Compass}
         title="Page not found"
-        message="This link does not lead anywhere in the app."
+        message="The link may be mistyped or out of date."
         action={OPEN_CASES_ACTION}
       />
     </Screen>

@@ -9,6 +9,7 @@ import { createThemedStyles } from '../theme';
 import { radii, spacing } from '../tokens';
 import { useAnnouncement } from '../useAnnouncement';
 import { useBackHandler } from '../useBackHandler';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { useOverlayCommands, type ConfirmOptions } from './overlayContext';
 import { Scrim } from './Scrim';
 import { useTransitionProgress } from './transition';
@@ -61,6 +62,7 @@ export function ConfirmDialog({
           <Button label={cancelLabel} variant="secondary" onPress={handleCancel} />
         </View>
       </Animated.View>
+      <DoubleTapGuard />
     </View>
   );
 }

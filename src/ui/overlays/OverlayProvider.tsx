@@ -25,6 +25,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
         // A new request cancels the pending one, so one answer never confirms two actions.
         resolverRef.current?.(false);
         Keyboard.dismiss();
+        setToast(null);
         setConfirmation(options);
         return new Promise((resolve) => {
           resolverRef.current = resolve;

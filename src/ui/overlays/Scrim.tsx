@@ -13,12 +13,6 @@ interface ScrimProps {
 export function Scrim({ progress, onPress }: ScrimProps): ReactElement {
   const { colors } = useTheme();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-
-  // The second tap of a double tap lands on the scrim while it is still fading in.
-  function handlePress(): void {
-    if (progress.get() === 1) onPress();
-  }
-
   return (
     <Animated.View
       aria-hidden
@@ -28,7 +22,7 @@ export function Scrim({ progress, onPress }: ScrimProps): ReactElement {
         testID="scrim"
         accessible={false}
         tabIndex={-1}
-        onPress={handlePress}
+        onPress={() => onPress()}
         style={StyleSheet.absoluteFill}
       />
     </Animated.View>

@@ -2,6 +2,7 @@ import { use, type ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { useModalQueue } from './modalQueue';
 import { useOverlayCommands, OverlayStateContext } from './overlayContext';
 import { OverlayHost } from './OverlayHost';
@@ -51,6 +52,7 @@ function SheetModal(props: SheetProps): ReactElement | null {
             <Scrim progress={progress} onPress={onClose} />
             <SheetPanel {...props} progress={progress} />
           </KeyboardAvoidingView>
+          <DoubleTapGuard />
         </OverlayHost>
       </GestureHandlerRootView>
     </Modal>
