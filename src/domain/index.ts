@@ -39,6 +39,7 @@ export * from './check/findings';
 export * from './check/ruleTable';
 
 export { MAX_QUIZ_MODIFICATION_COUNT } from './practice/classItem';
+export * from './practice/describePracticeChart';
 export * from './practice/explainAnswer';
 export * from './practice/flaws';
 export * from './practice/items';

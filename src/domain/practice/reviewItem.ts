@@ -3,6 +3,7 @@ import { groupBy, uniq } from 'es-toolkit/array';
 import { RULE_TABLE } from '../check/ruleTable';
 import { getTooth, type Dentition, type ToothState } from '../dentition/dentition';
 import { formatList, formatToothList, type Notation } from '../dentition/notation';
+import { ARCH_LABELS } from '../dentition/teeth';
 import { formatUndercutDepth, UNDERCUT_LABELS } from '../dentition/undercuts';
 import { getComponentLabel } from '../framework/componentLabels';
 import { filterComponents, type Clasp } from '../framework/components';
@@ -28,6 +29,12 @@ export function generateReviewItem(
     correctAnswer,
     flawedCase,
   };
+}
+
+/** Example: "Mandibular · Lingual bar". */
+export function formatDesignSubtitle({ dentition, components }: Design): string {
+  const connectorLabels = filterComponents(components, 'majorConnector').map(getComponentLabel);
+  return [ARCH_LABELS[dentition.arch], ...connectorLabels].join(' · ');
 }
 
 export interface ClaspSummary {

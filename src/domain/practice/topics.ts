@@ -1,4 +1,5 @@
 import { DESIGN_TOPICS } from '../check/ruleTable';
+import { formatList } from '../dentition/notation';
 
 /** The exercises that keep a best score. */
 export const PRACTICE_MODES = ['approveReturn', 'whichClasp', 'nameClass'] as const;
@@ -16,3 +17,8 @@ export const TOPIC_LABELS: Record<PracticeTopic, string> = {
   connectors: 'Connectors',
   bases: 'Bases',
 };
+
+/** For use inside a sentence. Example: "support and indirect retention". */
+export function formatTopicList(topics: readonly PracticeTopic[]): string {
+  return formatList(topics.map((topic) => TOPIC_LABELS[topic].toLowerCase()));
+}

@@ -1,4 +1,5 @@
 export { getCaseErrorMessage, type CaseError } from './caseErrors';
+export { openDesigner } from './caseNavigation';
 export { CaseDraftBoundary } from './drafts/CaseDraftBoundary';
 export { CaseDraftProvider, useCaseActions } from './drafts/CaseDraftProvider';
 export type { SaveStatus } from './drafts/CaseDraftStore';

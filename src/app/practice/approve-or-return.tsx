@@ -1,0 +1,1 @@
+export { ApproveOrReturnScreen as default } from '../../features/practice';

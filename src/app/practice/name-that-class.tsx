@@ -1,0 +1,1 @@
+export { NameThatClassScreen as default } from '../../features/practice';

@@ -1,0 +1,1 @@
+export { TopicRoundScreen as default } from '../../features/practice';

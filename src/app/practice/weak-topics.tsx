@@ -1,0 +1,1 @@
+export { WeakTopicsScreen as default } from '../../features/practice';

@@ -1,0 +1,1 @@
+export { WhichClaspScreen as default } from '../../features/practice';

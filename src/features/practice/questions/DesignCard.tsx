@@ -1,0 +1,56 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDesignSubtitle, getKennedyLabel, summarizeClasps } from '../../../domain';
+import { Card, spacing, Text } from '../../../ui';
+import { useNotation } from '../../settings';
+import { ClinicalNoteBadges } from '../ClinicalNoteBadges';
+import { ItemChart } from '../ItemChart';
+
+interface DesignCardProps extends ComponentProps<typeof ItemChart> {
+  /** Puts the chart above the case facts, where it stays visible over a feedback panel. */
+  isChartFirst?: boolean;
+}
+
+/** A design with every fact that judging it needs, in the same form whether or not it has a flaw. */
+export function DesignCard({ isChartFirst = false, ...chartProps }: DesignCardProps): ReactElement {
+  const notation = useNotation();
+  const { design } = chartProps;
+  const chart = <ItemChart {...chartProps} />;
+  return (
+    <Card style={styles.card}>
+      {isChartFirst && chart}
+      <View style={styles.facts}>
+        <View>
+          <Text variant="bodyStrong">{getKennedyLabel(design.dentition)}</Text>
+          <Text variant="caption" color="textSecondary">
+            {formatDesignSubtitle(design)}
+          </Text>
+        </View>
+        <ClinicalNoteBadges dentition={design.dentition} />
+      </View>
+      {!isChartFirst && chart}
+      <View style={styles.facts}>
+        {summarizeClasps(design, notation).map(({ title, undercuts }) => (
+          <View key={title} accessible style={styles.claspRow}>
+            <Text variant="captionStrong">{title}</Text>
+            <Text variant="caption" color="onUndercutContainer">
+              {undercuts}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingHorizontal: 0, paddingVertical: spacing.md },
+  facts: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+  claspRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,87 @@
+import { useMachine } from '@xstate/react';
+import type { ReactElement } from 'react';
+
+import type { PracticeItem, PracticeMode, RandomSource } from '../../../domain';
+import { useServices } from '../../../services';
+import { MAX_FIXED_BAR_FONT_SCALE, Text } from '../../../ui';
+import { Question, RevealedAnswer } from '../questions/Question';
+import { RoundSummary } from '../summary/RoundSummary';
+import { useLeaveGuard } from '../useLeaveGuard';
+import { FeedbackPanel } from './FeedbackPanel';
+import { InputBlocker } from './InputBlocker';
+import { INPUT_LOCKED_TAG } from './inputLock';
+import { ProgressSegments } from './ProgressSegments';
+import { RoundHeader } from './RoundHeader';
+import { roundMachine } from './roundMachine';
+
+interface RoundScreenProps {
+  title: string;
+  /** The exercise whose best score the round counts towards, if any. */
+  mode?: PracticeMode;
+  generateItems: (random: RandomSource) => readonly PracticeItem[];
+}
+
+export function RoundScreen({ title, mode, generateItems }: RoundScreenProps): ReactElement {
+  const { random } = useServices();
+  const [snapshot, send] = useMachine(roundMachine, {
+    input: { generateItems: () => generateItems(random) },
+  });
+  const { items, answeredItems } = snapshot.context;
+  const isLocked = snapshot.hasTag(INPUT_LOCKED_TAG);
+  const isFinished = snapshot.matches('summary');
+  const showsFeedback = snapshot.matches('feedback');
+  useLeaveGuard(!isFinished);
+
+  if (isFinished) {
+    return (
+      <InputBlocker isEnabled={isLocked}>
+        <RoundSummary
+          title={title}
+          mode={mode}
+          answeredItems={answeredItems}
+          onRestart={() => send({ type: 'RESTART' })}
+        />
+      </InputBlocker>
+    );
+  }
+
+  const itemIndex = answeredItems.length - (showsFeedback ? 1 : 0);
+  const header = (
+    <RoundHeader>
+      <ProgressSegments
+        itemCount={items.length}
+        itemIndex={itemIndex}
+        answeredItems={answeredItems}
+      />
+      <Text
+        aria-hidden
+        variant="calloutStrong"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_FIXED_BAR_FONT_SCALE}
+      >
+        {itemIndex + 1}/{items.length}
+      </Text>
+    </RoundHeader>
+  );
+
+  return (
+    <InputBlocker isEnabled={isLocked}>
+      {showsFeedback ? (
+        <>
+          <RevealedAnswer item={answeredItems[itemIndex]} header={header} />
+          <FeedbackPanel
+            answeredItem={answeredItems[itemIndex]}
+            nextLabel={answeredItems.length < items.length ? 'Next' : 'See results'}
+            onNext={() => send({ type: 'NEXT' })}
+          />
+        </>
+      ) : (
+        <Question
+          item={items[itemIndex]}
+          header={header}
+          onAnswer={(answeredItem) => send({ type: 'ANSWER', answeredItem })}
+        />
+      )}
+    </InputBlocker>
+  );
+}
