@@ -1,10 +1,18 @@
+import { Q } from '@nozbe/watermelondb';
+
 import type { DentalCase, Notation } from '../src/domain';
 import { insertCase, updateSettings, type Database } from '../src/storage';
+
+interface InitialCase extends Pick<DentalCase, 'name' | 'design'> {
+  readonly createdAt?: number;
+  /** Stores the case without its tooth rows. */
+  readonly isUnreadable?: boolean;
+}
 
 export interface InitialData {
   readonly disclaimerAccepted?: boolean;
   readonly notation?: Notation;
-  readonly cases?: readonly (Pick<DentalCase, 'name' | 'design'> & { createdAt?: number })[];
+  readonly cases?: readonly InitialCase[];
 }
 
 /** Stores `initialData` through the app's repositories, and returns the IDs of its cases. */
@@ -22,6 +30,10 @@ export async function storeInitialData(
       throw new Error(
         `insertCase failed for "${initialCase.name}": ${JSON.stringify(result.error)}`,
       );
+    }
+    if (initialCase.isUnreadable) {
+      const toothQuery = database.get('tooth_states').query(Q.where('case_id', result.value.id));
+      await database.write(() => toothQuery.destroyAllPermanently());
     }
     caseIds.push(result.value.id);
   }

@@ -1,13 +1,25 @@
 import { err } from 'neverthrow';
 
 import { storeInitialData } from '../../dev/initialData';
-import { buildCase, buildNumberedCases, countQueries, loadStoredCase, storeCase } from '../../tests/helpers/storedCases';
-import { copyDatabaseFile, createDatabasePath, openTestDatabase } from '../../tests/helpers/testDatabase';
+import {
+  buildCase,
+  buildNumberedCases,
+  countQueries,
+  loadStoredCase,
+  storeCase,
+} from '../../tests/helpers/storedCases';
+import {
+  copyDatabaseFile,
+  createDatabasePath,
+  openTestDatabase,
+} from '../../tests/helpers/testDatabase';
 import { deleteCase, insertCase, listCaseSummaries, loadCase, saveCase, type Database } from '.';
 
 const templatePath = createDatabasePath();
 
-beforeAll(() => storeInitialData(openTestDatabase(templatePath), { cases: buildNumberedCases(499) }));
+beforeAll(() =>
+  storeInitialData(openTestDatabase(templatePath), { cases: buildNumberedCases(499) }),
+);
 
 function openDatabaseWith499Cases(): Database {
   return openTestDatabase(copyDatabaseFile(templatePath));

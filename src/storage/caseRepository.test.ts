@@ -3,9 +3,21 @@ import { err } from 'neverthrow';
 
 import { editedDesignArbitrary, PROPERTY_SEED } from '../../tests/helpers/arbitraries';
 import { buildBlankDesign, buildComponent, buildDesign } from '../../tests/helpers/designBuilders';
-import { listStoredNames, loadStoredCase, storeCase, unwrapResult } from '../../tests/helpers/storedCases';
+import {
+  listStoredNames,
+  loadStoredCase,
+  storeCase,
+  unwrapResult,
+} from '../../tests/helpers/storedCases';
 import { createDatabasePath, openTestDatabase } from '../../tests/helpers/testDatabase';
-import { deleteAllCases, deleteCase, listCaseSummaries, loadCase, saveCase, type Database } from '.';
+import {
+  deleteAllCases,
+  deleteCase,
+  listCaseSummaries,
+  loadCase,
+  saveCase,
+  type Database,
+} from '.';
 import { countRows } from './rows';
 
 const CLASS_I_DESIGN = buildDesign({ missing: [36, 37, 46, 47] });

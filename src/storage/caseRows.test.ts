@@ -2,7 +2,12 @@ import { err } from 'neverthrow';
 
 import { executeSql } from '../../tests/helpers/databaseFaults';
 import { buildDesign } from '../../tests/helpers/designBuilders';
-import { listStoredNames, loadStoredCase, storeCase, unwrapResult } from '../../tests/helpers/storedCases';
+import {
+  listStoredNames,
+  loadStoredCase,
+  storeCase,
+  unwrapResult,
+} from '../../tests/helpers/storedCases';
 import { openTestDatabase } from '../../tests/helpers/testDatabase';
 import { deleteCase, listCaseSummaries, loadCase } from '.';
 

@@ -1,6 +1,11 @@
 import { fillDisk, freeDisk } from '../../tests/helpers/databaseFaults';
 import { buildDesign } from '../../tests/helpers/designBuilders';
-import { buildCase, listStoredNames, loadStoredCase, storeCase } from '../../tests/helpers/storedCases';
+import {
+  buildCase,
+  listStoredNames,
+  loadStoredCase,
+  storeCase,
+} from '../../tests/helpers/storedCases';
 import { createDatabasePath, openTestDatabase } from '../../tests/helpers/testDatabase';
 import type { DentalCase } from '../domain';
 import { deleteAllCases, deleteCase, insertCase, saveCase, type Database } from '.';

@@ -84,7 +84,9 @@ describe('a schema version 1 database', () => {
 
     await recordTopicResults(database, [{ topic: 'support', correct: true }]);
 
-    expect(await listTopicHistories(database)).toEqual(ok([{ topic: 'support', recentResults: [true] }]));
+    expect(await listTopicHistories(database)).toEqual(
+      ok([{ topic: 'support', recentResults: [true] }]),
+    );
   });
 
   it('migrates to the tables and indices of a fresh install', async () => {

@@ -17,7 +17,9 @@ describe('settings repository', () => {
 
     await updateSettings(database, { notation: 'Palmer' });
 
-    expect(await loadSettings(database)).toEqual(ok({ notation: 'Palmer', disclaimerAccepted: true }));
+    expect(await loadSettings(database)).toEqual(
+      ok({ notation: 'Palmer', disclaimerAccepted: true }),
+    );
   });
 
   it('replaces only an invalid setting with its default', async () => {

@@ -1,6 +1,12 @@
 import { fillDisk, freeDisk } from '../../../../tests/helpers/databaseFaults';
 import { buildDesign } from '../../../../tests/helpers/designBuilders';
-import { countQueries, listStoredNames, loadStoredCase, storeCase, unwrapResult } from '../../../../tests/helpers/storedCases';
+import {
+  countQueries,
+  listStoredNames,
+  loadStoredCase,
+  storeCase,
+  unwrapResult,
+} from '../../../../tests/helpers/storedCases';
 import { openTestDatabase } from '../../../../tests/helpers/testDatabase';
 import type { Database } from '../../../storage';
 import { CaseDraftStore } from './CaseDraftStore';
@@ -47,7 +53,10 @@ describe('autosave', () => {
 
     await jest.advanceTimersByTimeAsync(1000);
 
-    expect(await loadStoredCase(database, id)).toMatchObject({ design: FIRST_EDIT, updatedAt: 5000 });
+    expect(await loadStoredCase(database, id)).toMatchObject({
+      design: FIRST_EDIT,
+      updatedAt: 5000,
+    });
   });
 
   it('does not save until 1000 ms after the latest change', async () => {

@@ -1,25 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ARCH_LABELS } from '../../../domain';
 import type { CaseSummary } from '../../../storage';
-import {
-  Badge,
-  createThemedStyles,
-  Icon,
-  IconButton,
-  PressableCard,
-  radii,
-  spacing,
-  Text,
-  type Tone,
-} from '../../../ui';
+import { Badge, IconButton, PressableCard, spacing, Text, type Tone } from '../../../ui';
 import { openDesigner } from '../caseNavigation';
 import { useCaseDraftStore } from '../drafts/CaseDraftProvider';
 import { useConfirmedDeletion } from '../useConfirmedDeletion';
+import { CaseThumbnail } from './CaseThumbnail';
 import type { DesignLoader } from './createDesignLoader';
 import { formatEditedDate } from './formatEditedDate';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -67,7 +57,6 @@ export function CaseRow({
   loadDesign,
   onOpenMenu,
 }: CaseRowProps): ReactElement {
-  const styles = useStyles();
   const confirmDeletion = useConfirmedDeletion();
   const hasFailedSave = useHasFailedSave(listedSummary.id);
   const { design, isCurrent } = useRowDesign(listedSummary, loadDesign);
@@ -86,11 +75,7 @@ export function CaseRow({
           onLongPress={() => onOpenMenu(summary)}
           style={styles.card}
         >
-          <View style={[styles.thumbnail, !summary.isReadable && styles.unreadableThumbnail]}>
-            {!summary.isReadable && (
-              <Icon icon={FileExclamationPoint} color="warning" size="extraLarge" />
-            )}
-          </View>
+          <CaseThumbnail design={design} isCurrent={isCurrent} isReadable={summary.isReadable} />
           <View style={styles.texts}>
             <Text variant="bodyStrong" align="left" numberOfLines={2} style={styles.name}>
               {name}
@@ -116,22 +101,12 @@ export function CaseRow({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  thumbnail: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: '27%',
-    maxWidth: 104,
-    aspectRatio: 1,
-    borderRadius: radii.small,
-    backgroundColor: colors.background,
-  },
-  unreadableThumbnail: { backgroundColor: colors.warningContainer },
   texts: { flex: 1 },
   name: { marginRight: spacing.xl },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.sm },
   // A sibling of the card, because screen readers cannot reach a button inside another button.
   menuButton: { position: 'absolute', top: spacing.xs, right: 0 },
-}));
+});

@@ -1,7 +1,10 @@
 import DatabaseX from 'lucide-react-native/icons/database-x';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Chart } from '../../../chart';
+import { createDentition, updateTeeth } from '../../../domain';
 import {
   Button,
   LargeTitleHeader,
@@ -14,6 +17,10 @@ import { SaveFailureBanner } from '../drafts/SaveFailureBanner';
 import { NewCaseSheet } from '../forms/NewCaseSheet';
 import { CaseList } from './CaseList';
 import { useCaseSummaries } from './useCaseSummaries';
+
+const EXAMPLE_DENTITION = updateTeeth(createDentition('mandibular'), [1, 2, 3, 13, 14, 16], {
+  missing: true,
+});
 
 export function CasesScreen(): ReactElement {
   const { result, retryRead } = useCaseSummaries();
@@ -50,6 +57,9 @@ export function CasesScreen(): ReactElement {
       )}
       {result?.isOk() && !hasCases && (
         <MessageState
+          illustration={
+            <Chart label={null} dentition={EXAMPLE_DENTITION} style={styles.illustration} />
+          }
           title="No cases yet"
           message="Start a case, tap the missing teeth, and see its class and framework."
           action={newCaseAction}
@@ -59,3 +69,7 @@ export function CasesScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { width: 180, height: 180 },
+});

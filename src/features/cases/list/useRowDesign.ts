@@ -3,7 +3,7 @@ import { startTransition, useEffect, useState } from 'react';
 import type { CaseSummary } from '../../../storage';
 import type { DesignLoader, LoadedDesign } from './createDesignLoader';
 
-interface RowDesign {
+export interface RowDesign {
   readonly design: LoadedDesign;
   /** False until the load settles. A recycled row holds its previous case's design until then. */
   readonly isCurrent: boolean;
