@@ -2,7 +2,8 @@
 
 export { listComponentAnchors, type ComponentAnchor } from './anchors';
 export { buildScene, type Scene, type SceneOptions } from './buildScene';
-export type { Box } from './geometry/points';
+export { formatCircle, formatNumber, formatPolyline, formatViewBox } from './geometry/paths';
+export { getBoxCenter, type Box } from './geometry/points';
 export type { ChartHit } from './hitTest';
 export { getSideLabelBox, getToothNumberBox } from './overlays/labels';
 export type { ChartTarget, ToothHighlight } from './overlays/markers';
