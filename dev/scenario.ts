@@ -1,6 +1,7 @@
 import type { InitialData } from './initialData';
 
-export type Operation = 'databaseRead' | 'databaseWrite' | 'createPdf' | 'sharePdf' | 'savePdf';
+export type Operation =
+  'databaseRead' | 'databaseWrite' | 'renderPreview' | 'createPdf' | 'sharePdf' | 'savePdf';
 
 /** An operation with a fault either fails or never settles. */
 export type Faults = Partial<Record<Operation, 'error' | 'pending'>>;

@@ -7,6 +7,8 @@ import { DisclaimerGuard } from '../features/disclaimer';
 import { AppThemeProvider, RenderErrorScreen, StartupGuard } from '../features/shell';
 import { OverlayProvider } from '../ui';
 
+export { RootErrorScreen as ErrorBoundary } from '../features/shell';
+
 /** Keeps the tabs under a deep-linked screen, so that Back has a destination. */
 export const unstable_settings = { anchor: '(tabs)' };
 

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, type Action } from './Button';
 import { Card } from './Card';
@@ -13,6 +13,9 @@ import { useAnnouncement } from './useAnnouncement';
 
 const TONE_ICONS = { error: CircleAlert, warning: TriangleAlert, tip: Info };
 
+/** When the message would be narrower than this, the action wraps below it. */
+const MIN_MESSAGE_WIDTH_POINTS = 112;
+
 interface BannerProps {
   message: string;
   tone?: keyof typeof TONE_ICONS;
@@ -21,11 +24,13 @@ interface BannerProps {
 
 /** A message that stays until its cause is resolved. */
 export function Banner({ message, tone = 'error', action }: BannerProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = MIN_MESSAGE_WIDTH_POINTS * fontScale;
   useAnnouncement(message);
   return (
     <Card tone={tone} style={styles.banner}>
       <Icon icon={TONE_ICONS[tone]} color={tone} />
-      <Text role="alert" variant="callout" style={styles.message}>
+      <Text role="alert" variant="callout" style={[styles.message, { flexBasis }]}>
         {message}
       </Text>
       {action && <Button variant="secondary" size="compact" {...action} />}
@@ -36,10 +41,12 @@ export function Banner({ message, tone = 'error', action }: BannerProps): ReactE
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radii.button,
   },
-  message: { flex: 1 },
+  message: { flexGrow: 1, flexShrink: 1 },
 });

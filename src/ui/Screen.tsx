@@ -1,9 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from './theme';
 import { MAX_CONTENT_WIDTH_POINTS, spacing } from './tokens';
+
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 interface ScreenProps {
   /** Fixed above the content. */
@@ -31,6 +33,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const hasFooter = Boolean(footer);
   const bottomInset = hasTabBar ? 0 : Math.max(insets.bottom, spacing.lg);
   const contentBottomInset = hasFooter ? 0 : bottomInset;
@@ -42,10 +45,15 @@ export function Screen({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <View style={styles.column}>{header}</View>
+      <View>
+        <View style={styles.column}>{header}</View>
+        {scrollable && isScrolled && <View style={styles.headerDivider} />}
+      </View>
       {scrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
           contentContainerStyle={[
             styles.column,
             styles.scrollContent,
@@ -82,6 +90,13 @@ const useStyles = createThemedStyles((colors) => ({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH_POINTS,
     paddingHorizontal: spacing.lg,
+  },
+  headerDivider: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    height: 1,
+    backgroundColor: colors.border,
   },
   scrollContent: { flexGrow: 1, gap: spacing.md },
   fixedContent: { flex: 1, gap: spacing.md },

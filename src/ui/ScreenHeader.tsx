@@ -3,9 +3,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FixedBar } from './FixedBar';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { MAX_FIXED_BAR_FONT_SCALE, spacing } from './tokens';
+import { spacing } from './tokens';
 import type { PressHandler } from './Touchable';
 
 interface LargeTitleHeaderProps {
@@ -16,12 +17,12 @@ interface LargeTitleHeaderProps {
 /** The header of a tab. */
 export function LargeTitleHeader({ title, actions }: LargeTitleHeaderProps): ReactElement {
   return (
-    <View style={styles.largeHeader}>
+    <FixedBar style={styles.largeHeader}>
       <Text role="heading" variant="display" style={styles.largeTitle}>
         {title}
       </Text>
       {actions}
-    </View>
+    </FixedBar>
   );
 }
 
@@ -39,25 +40,24 @@ export function ScreenHeader({
   onClose,
   actions,
 }: ScreenHeaderProps): ReactElement {
-  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FIXED_BAR_FONT_SCALE };
   return (
-    <View style={styles.header}>
+    <FixedBar style={styles.header}>
       {onBack && (
         <IconButton icon={ChevronLeft} label="Back" onPress={onBack} style={styles.navigation} />
       )}
       {onClose && <IconButton icon={X} label="Close" onPress={onClose} style={styles.navigation} />}
       <View style={styles.titles}>
-        <Text role="heading" variant="bodyStrong" align="left" {...lineProps}>
+        <Text role="heading" variant="bodyStrong" align="left" numberOfLines={1}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary" align="left" {...lineProps}>
+          <Text variant="caption" color="textSecondary" align="left" numberOfLines={1}>
             {subtitle}
           </Text>
         )}
       </View>
       <View style={styles.actions}>{actions}</View>
-    </View>
+    </FixedBar>
   );
 }
 

@@ -29,5 +29,5 @@ export function DisclaimerScreen({ onAccept }: { onAccept: PressHandler }): Reac
 
 const styles = StyleSheet.create({
   introduction: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.sm },
-  illustration: { flexGrow: 1, minHeight: 140, maxHeight: 360, marginHorizontal: -spacing.xl },
+  illustration: { flexGrow: 1, minHeight: 112, maxHeight: 340, margin: spacing.md },
 });

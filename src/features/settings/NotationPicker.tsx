@@ -52,5 +52,5 @@ export function NotationPicker({ value, onChange }: NotationPickerProps): ReactE
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.md },
-  chart: { height: 240 },
+  chart: { height: 256 },
 });

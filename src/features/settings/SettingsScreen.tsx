@@ -20,14 +20,14 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <Screen scrollable hasTabBar header={<LargeTitleHeader title="Settings" />}>
+      <SectionHeader title="Tooth notation" />
+      <NotationPicker value={settings.notation} onChange={handleNotationChange} />
       {hasSaveFailed && (
         <Banner
-          message="Your settings could not be saved. Free some storage, then retry."
+          message="Your settings could not be saved. Storage may be low."
           action={{ label: 'Retry', onPress: () => saveSettings() }}
         />
       )}
-      <SectionHeader title="Tooth notation" />
-      <NotationPicker value={settings.notation} onChange={handleNotationChange} />
       <SectionHeader title="Your data" />
       <DataActions />
       <ListGroup>

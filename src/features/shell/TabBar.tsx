@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import {
   createThemedStyles,
+  FixedBar,
   iconSizes,
   MAX_CONTENT_WIDTH_POINTS,
-  MAX_FIXED_BAR_FONT_SCALE,
   spacing,
   Text,
   Touchable,
@@ -46,11 +46,7 @@ export function TabBar({
         <View aria-hidden style={[styles.indicator, focused && styles.focusedIndicator]}>
           {tabBarIcon?.({ focused, color: colors[color], size: iconSizes.large })}
         </View>
-        <Text
-          variant="captionStrong"
-          color={color}
-          maxFontSizeMultiplier={MAX_FIXED_BAR_FONT_SCALE}
-        >
+        <Text variant="captionStrong" color={color}>
           {title}
         </Text>
       </Touchable>
@@ -59,9 +55,9 @@ export function TabBar({
 
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>
-      <View role="tablist" style={styles.tabs}>
+      <FixedBar role="tablist" style={styles.tabs}>
         {tabs}
-      </View>
+      </FixedBar>
     </View>
   );
 }

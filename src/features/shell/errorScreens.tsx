@@ -45,6 +45,21 @@ export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
   );
 }
 
+/** For an error in the root layout, where no navigator or provider remains mounted. */
+export function RootErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <Screen>
+      <MessageState
+        icon={TriangleAlert}
+        tone="error"
+        title="The app has stopped"
+        message="Your saved cases are safe."
+        action={{ label: 'Restart', onPress: retry }}
+      />
+    </Screen>
+  );
+}
+
 export function NotFoundScreen(): ReactElement {
   return (
     <Screen>

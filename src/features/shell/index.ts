@@ -1,4 +1,4 @@
 export { AppThemeProvider } from './AppThemeProvider';
-export { NotFoundScreen, RenderErrorScreen } from './errorScreens';
+export { NotFoundScreen, RenderErrorScreen, RootErrorScreen } from './errorScreens';
 export { StartupGuard } from './StartupGuard';
 export { TabBar } from './TabBar';

@@ -1,6 +1,6 @@
 import { fireEventAsync, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 import { pressSystemBack } from '../../../tests/helpers/deviceEvents';
 import { Button } from '../Button';
@@ -59,6 +59,17 @@ describe('useConfirm', () => {
 
     expect(onAnswer.mock.calls).toEqual([[false], [true]]);
   });
+
+  if (Platform.OS === 'android') {
+    it('resolves to false on the back button', async () => {
+      const onAnswer = jest.fn();
+      await openDialog(<DeleteButton onAnswer={onAnswer} />);
+
+      await pressSystemBack();
+
+      expect(onAnswer.mock.calls).toEqual([[false]]);
+    });
+  }
 
   it('hides the content behind the dialog from screen readers', async () => {
     await openDialog(<DeleteButton />);

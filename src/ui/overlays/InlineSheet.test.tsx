@@ -1,6 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ComponentProps, ReactElement } from 'react';
+import { Platform } from 'react-native';
 
+import { pressSystemBack } from '../../../tests/helpers/deviceEvents';
 import { InlineSheet } from './InlineSheet';
 
 function CheckSheet(props: Partial<ComponentProps<typeof InlineSheet>>): ReactElement {
@@ -18,6 +20,20 @@ function firePanelLayout(height: number): void {
 beforeEach(() => jest.useFakeTimers());
 
 describe('InlineSheet', () => {
+  if (Platform.OS === 'android') {
+    it.each([
+      [1, true],
+      [0, false],
+    ])('handles %i back presses when isScreenFocused is %s', async (expectedCount, isFocused) => {
+      const onClose = jest.fn();
+      render(<CheckSheet onClose={onClose} isScreenFocused={isFocused} />);
+
+      await pressSystemBack();
+
+      expect(onClose).toHaveBeenCalledTimes(expectedCount);
+    });
+  }
+
   it('reports its measured height', () => {
     const onHeightChange = jest.fn();
     render(<CheckSheet onHeightChange={onHeightChange} />);

@@ -36,6 +36,9 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
         resolverRef.current?.(isConfirmed);
       },
       showToast(options) {
+        // The keyboard would cover the toast.
+        Keyboard.dismiss();
+        // A copy restarts the timeout when the same options are shown again.
         setToast({ ...options });
         AccessibilityInfo.announceForAccessibility(options.message);
       },

@@ -17,6 +17,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { FixedBar } from '../FixedBar';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme';
@@ -103,20 +104,22 @@ export function SheetPanel({
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.header}>
           <View style={styles.handle} />
-          <View style={styles.titleRow}>
-            <View style={styles.titleAndAccessory}>
-              <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-                {title}
-              </Text>
-              {headerAccessory}
+          <FixedBar>
+            <View style={styles.titleRow}>
+              <View style={styles.titleAndAccessory}>
+                <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                  {title}
+                </Text>
+                {headerAccessory}
+              </View>
+              <IconButton icon={X} label="Close" color="textSecondary" onPress={onClose} />
             </View>
-            <IconButton icon={X} label="Close" color="textSecondary" onPress={onClose} />
-          </View>
-          {subtitle !== undefined && (
-            <Text variant="callout" color="textSecondary" style={styles.subtitle}>
-              {subtitle}
-            </Text>
-          )}
+            {subtitle !== undefined && (
+              <Text variant="callout" color="textSecondary" style={styles.subtitle}>
+                {subtitle}
+              </Text>
+            )}
+          </FixedBar>
         </View>
       </GestureDetector>
       <ScrollView

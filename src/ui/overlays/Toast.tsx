@@ -35,8 +35,14 @@ export function Toast({ message, tone = 'info', action }: ToastOptions): ReactEl
   }
 
   return (
-    <View style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET_POINTS }]}>
-      <Animated.View pointerEvents={action ? 'auto' : 'none'} style={[styles.toast, slideStyle]}>
+    <View
+      style={[
+        styles.layer,
+        !action && styles.nonInteractive,
+        { bottom: insets.bottom + BOTTOM_OFFSET_POINTS },
+      ]}
+    >
+      <Animated.View style={[styles.toast, slideStyle]}>
         <Icon icon={TONE_ICONS[tone]} color="onInverseSurface" />
         <Text role="alert" variant="callout" color="onInverseSurface" style={styles.message}>
           {message}
@@ -78,6 +84,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
+  nonInteractive: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: spacing.md },
   action: {
     alignItems: 'center',
