@@ -34,6 +34,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first test of a run transforms React Native and the app with an empty cache.
   testTimeout: 120_000,
+  // The default reserves one core, which would halve the speed on a two-core machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...COMMON_PROJECT_OPTIONS,

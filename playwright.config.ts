@@ -19,6 +19,7 @@ const screenshotProjects = COLOR_SCHEMES.flatMap((colorScheme) =>
 export default defineConfig<CaptureOptions>({
   ...previewConfig,
   fullyParallel: true,
+  workers: process.env.CI ? 2 : '50%',
   projects: [
     {
       name: 'flows',
