@@ -2,13 +2,14 @@ import fc from 'fast-check';
 
 import {
   analyzeArch,
-  applyEdit,
+  applyEdits,
   ARCHES,
   CLASP_TYPES,
   createManualClasp,
   filterComponents,
   generateDesign,
   listReachableZones,
+  listRequiredRests,
   MAJOR_CONNECTOR_TABLE,
   MAJOR_CONNECTOR_TYPES,
   type Arch,
@@ -26,6 +27,7 @@ import {
   buildDesign,
   buildUndercutEdit,
   editDesign,
+  getFdiNumber,
   parseFdiNumber,
   type DentitionOptions,
 } from '../../tests/helpers/designBuilders';
@@ -48,8 +50,11 @@ const CLASPED_TEETH = [
 ];
 
 function createCaseCell(arch: Arch, options: DentitionOptions): Cell {
+  const numbers = (options.missing ?? options.remaining ?? []).map((number) =>
+    getFdiNumber(arch, parseFdiNumber(number)),
+  );
   return {
-    caption: options.missing ? `missing ${options.missing}` : `remaining ${options.remaining}`,
+    caption: `${options.missing ? 'missing' : 'remaining'} ${numbers.join(' ')}`,
     design: generateDesign(buildDentition({ ...options, arch })),
   };
 }
@@ -62,7 +67,13 @@ function listClaspCells(): Cell[] {
       const clasp = createManualClasp(analysis, parseFdiNumber(tooth), claspType);
       const [zone] = listReachableZones(analysis, clasp, parseFdiNumber(tooth));
       const surveyedDesign = editDesign(design, buildUndercutEdit(tooth, zone));
-      const result = applyEdit(surveyedDesign, { type: 'addComponent', component: clasp });
+      const result = applyEdits(
+        surveyedDesign,
+        [...listRequiredRests(analysis, clasp), clasp].map((component) => ({
+          type: 'addComponent',
+          component,
+        })),
+      );
       if (result.isErr()) return [];
       return {
         caption: `${claspType} on ${tooth}`,

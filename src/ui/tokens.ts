@@ -43,7 +43,7 @@ export const lightPalette = {
   metalDark: '#7F96B1',
   metalOutline: '#34495F',
   rest: '#3F5872',
-  wroughtWire: '#A8741A',
+  wroughtWire: '#DDA42C',
   fulcrumLine: '#C2610A',
   undercut: '#7C4DDB',
   undercutContainer: '#EFE8FC',

@@ -1,5 +1,6 @@
 import {
   analyzeArch,
+  isToothCounted,
   type Arch,
   type Component,
   type Dentition,
@@ -7,14 +8,18 @@ import {
 } from '../../domain';
 import { toneColors } from '../../ui/tokens';
 import { drawSoftTissue } from './anatomy/softTissue';
-import { drawTeeth, drawThumbnailTeeth } from './anatomy/teeth';
-import { buildFrameworkParts, drawFramework } from './framework/drawFramework';
+import { drawGingivalMargins, drawTeeth, drawThumbnailTeeth } from './anatomy/teeth';
+import {
+  buildFrameworkParts,
+  drawFrameworkBody,
+  drawFrameworkDetails,
+} from './framework/drawFramework';
 import type { FrameworkPart } from './framework/parts';
 import type { Box } from './geometry/points';
 import { drawFulcrumLine } from './overlays/fulcrumLine';
 import { drawSideLabels, drawToothNumber } from './overlays/labels';
 import { drawHighlight, type ToothHighlight } from './overlays/markers';
-import { drawUndercutDepths, drawUndercutZones } from './overlays/undercutZones';
+import { drawUndercutDepths, drawUndercutTint, drawUndercutZones } from './overlays/undercutZones';
 import type { Shape } from './shapes';
 import { LABELLED_VIEW_BOXES, UNLABELLED_VIEW_BOXES } from './viewBoxes';
 
@@ -45,14 +50,15 @@ export interface Scene {
 }
 
 function drawLabels(
-  { arch, teeth }: Dentition,
+  dentition: Dentition,
   notation: Notation,
   highlights: readonly ToothHighlight[],
 ): ShapeGroup[] {
+  const { arch, teeth } = dentition;
   const numbers = teeth.map(({ position, missing }) => {
     const tone = highlights.find((highlight) => highlight.position === position)?.tone;
     if (tone) return drawToothNumber(arch, position, notation, toneColors[tone].foreground, 'bold');
-    return missing
+    return missing || !isToothCounted(dentition, position)
       ? drawToothNumber(arch, position, notation, 'textSecondary', 'regular')
       : drawToothNumber(arch, position, notation, 'text', 'semibold');
   });
@@ -73,11 +79,17 @@ export function buildScene(
     viewBox: notation ? LABELLED_VIEW_BOXES[arch] : UNLABELLED_VIEW_BOXES[arch],
     anatomy: [
       drawSoftTissue(arch),
-      ...(options.isThumbnail ? drawThumbnailTeeth : drawTeeth)(dentition, components),
+      ...(options.isThumbnail
+        ? drawThumbnailTeeth(dentition, components)
+        : [drawGingivalMargins(dentition), ...drawTeeth(dentition, components)]),
       options.showUndercuts ? drawUndercutZones(dentition) : [],
       ...(notation ? drawLabels(dentition, notation, highlights) : []),
     ],
-    framework: [drawFramework(parts)],
+    framework: [
+      drawFrameworkBody(parts),
+      options.showUndercuts && parts.length > 0 ? drawUndercutTint(dentition) : [],
+      drawFrameworkDetails(parts, options.isThumbnail),
+    ],
     annotations: [
       options.showFulcrumLine ? drawFulcrumLine(analysis, components) : [],
       options.showUndercutDepths ? drawUndercutDepths(dentition) : [],

@@ -1,15 +1,15 @@
 import { getArchPoint, SIDES, TOOTH_POSITIONS, type Arch, type Point } from '../../../domain';
-import { createCorner, createRibbon, formatOutline, type Outline } from '../geometry/outlines';
+import { createCorner, createSpindle, formatOutline, type Outline } from '../geometry/outlines';
 import { divideRange, evaluateBezier } from '../geometry/points';
 import { memoizeByArguments } from '../memoizeByArguments';
 import type { PathShape } from '../shapes';
 import { getArcRange, getBuccalPoint, getLingualPoint, sampleArcLengths } from './toothRow';
 
 const BUCCAL_GINGIVA_WIDTH_MM = 3.7;
-const LINGUAL_GINGIVA_WIDTH_MM = 2.4;
+const LINGUAL_GINGIVA_WIDTH_MM: Record<Arch, number> = { maxillary: 1.9, mandibular: 1.5 };
 /** The tuberosity or retromolar pad behind the third molar. */
 const DISTAL_PAD_LENGTH_MM = 4;
-const LINGUAL_MUCOSA_WIDTH_MM = 9.6;
+const LINGUAL_MUCOSA_WIDTH_MM = 8.4;
 
 /** Bézier control points, as [x, y], of each ruga on the patient's left. */
 // prettier-ignore
@@ -29,7 +29,9 @@ function traceGingiva(arch: Arch): Outline {
   ];
   return [
     ...arcLengths.map((arcLength) => getBuccalPoint(arch, arcLength, BUCCAL_GINGIVA_WIDTH_MM)),
-    ...arcLengths.map((arcLength) => getLingualPoint(arch, -arcLength, LINGUAL_GINGIVA_WIDTH_MM)),
+    ...arcLengths.map((arcLength) =>
+      getLingualPoint(arch, -arcLength, LINGUAL_GINGIVA_WIDTH_MM[arch]),
+    ),
   ];
 }
 
@@ -58,9 +60,9 @@ function traceMucosa(arch: Arch): Outline {
 
 /** A fold of mucosa that tapers towards both ends. */
 function traceFold(controlPoints: readonly Point[], maxWidthMm: number): Outline {
-  return createRibbon(
+  return createSpindle(
     divideRange(0, 1, 6).map((t) => evaluateBezier(controlPoints, t)),
-    (fraction) => maxWidthMm * (0.25 + 0.75 * Math.sin(fraction * Math.PI)),
+    maxWidthMm,
   );
 }
 
@@ -99,9 +101,9 @@ export const drawSoftTissue = memoizeByArguments((arch: Arch): readonly PathShap
   {
     path: formatOutline(traceGingiva(arch)),
     fill: 'gingiva',
-    stroke: 'gingiva',
-    strokeWidth: 1.2,
-    strokeOpacity: 0.4,
+    stroke: 'acrylicBase',
+    strokeWidth: 0.22,
+    strokeOpacity: 0.55,
   },
   ...(arch === 'maxillary' ? [drawPalatalFolds()] : []),
 ]);

@@ -63,6 +63,14 @@ const getToothShapes = memoizeByArguments(
   },
 );
 
+/** The scalloped cuff of gingiva around the standing teeth. */
+export function drawGingivalMargins({ arch, teeth }: Dentition): PathShape[] {
+  return mergePaths(
+    teeth.map(({ position, missing }) => (missing ? '' : getCrownPath(arch, position))),
+    { stroke: 'acrylicBase', strokeWidth: 1.7, strokeOpacity: 0.4 },
+  );
+}
+
 /** Returns one group of shapes for each tooth. An unchanged tooth yields the same array. */
 export function drawTeeth(
   dentition: Dentition,

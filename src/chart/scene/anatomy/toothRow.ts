@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp, round } from 'es-toolkit/math';
 
 import {
   getArchPoint,
@@ -27,14 +27,16 @@ export function getArcRange(arch: Arch, positions: readonly number[]): ArcRange 
   return { start: first.arcLength - first.width / 2, end: last.arcLength + last.width / 2 };
 }
 
-/** Returns 1 if arc length grows from the crown's centre towards `half`, and -1 otherwise. */
-export function getArcDirection(arch: Arch, position: number, half: ToothHalf): number {
-  return Math.sign(getToothFrame(arch, position).arcLength) * (half === 'distal' ? 1 : -1);
-}
-
-export function getProximalArcLength(arch: Arch, position: number, half: ToothHalf): number {
+/** Returns the arc length `distanceMm` past the proximal surface of `half`. */
+export function getProximalArcLength(
+  arch: Arch,
+  position: number,
+  half: ToothHalf,
+  distanceMm = 0,
+): number {
   const { arcLength, width } = getToothFrame(arch, position);
-  return arcLength + (getArcDirection(arch, position, half) * width) / 2;
+  const direction = Math.sign(arcLength) * (half === 'distal' ? 1 : -1);
+  return arcLength + direction * (width / 2 + distanceMm);
 }
 
 /** Half the buccolingual size of the tooth row, eased from the incisors to the molars. */
@@ -56,6 +58,6 @@ export function getBuccalPoint(arch: Arch, arcLength: number, distanceMm: number
 }
 
 /** Returns arc lengths from `from` to `to`, close enough for a smooth curve along the arch. */
-export function sampleArcLengths(from: number, to: number): number[] {
-  return divideRange(from, to, Math.max(1, Math.ceil(Math.abs(to - from) / TRACE_STEP_MM - 0.001)));
+export function sampleArcLengths(from: number, to: number, stepMm = TRACE_STEP_MM): number[] {
+  return divideRange(from, to, Math.max(1, Math.ceil(round(Math.abs(to - from) / stepMm, 3))));
 }

@@ -6,14 +6,18 @@ import {
   type ToothHalf,
 } from '../../../domain';
 import { getCrownEdgePoint, traceCrownEdge, type CrownTrack } from '../anatomy/crowns';
-import { getArcDirection, getBuccalPoint, getProximalArcLength } from '../anatomy/toothRow';
-import { createRibbon, type Outline } from '../geometry/outlines';
+import { getBuccalPoint, getProximalArcLength } from '../anatomy/toothRow';
+import { createRibbon, createSpindle, type Outline } from '../geometry/outlines';
 import { divideRange, evaluateBezier, interpolateNumber } from '../geometry/points';
 import { getMeshworkHalfWidth } from './meshwork';
+import { SHEEN_WIDTH_MM } from './parts';
 
 export interface ClaspArm {
   readonly outline: Outline;
-  readonly middle: Point;
+  /** The terminal half. */
+  readonly endOutline: Outline;
+  readonly sheen: Outline;
+  readonly anchor: Point;
   readonly end: Point;
 }
 
@@ -21,29 +25,34 @@ const SHOULDER_WIDTH_MM = 1.55;
 const TIP_WIDTH_MM = 0.5;
 const RECIPROCAL_WIDTH_MM = 1.35;
 const WIRE_WIDTH_MM = 0.85;
-const BAR_END_WIDTH_MM = 0.85;
+const BAR_START_WIDTH_MM = 1.3;
+const BAR_END_WIDTH_MM = 0.75;
 const ARM_OUTSET_MM = 0.12;
 
 /** Angles from the arm's origin; see `CrownTrack`. */
 const RETENTIVE_END_DEGREES = 130;
-const RECIPROCAL_END_DEGREES = 122;
+const RECIPROCAL_END_DEGREES = 112;
 const RING_END_DEGREES = 180 + RETENTIVE_END_DEGREES;
 
 /** Angles from the proximal surface of the tip's half. */
-const I_BAR_TIP_DEGREES = 62;
-const T_BAR_JUNCTION_DEGREES = 98;
-const T_BAR_HEEL_DEGREES = 108;
+const I_BAR_TIP_DEGREES = 58;
+const T_BAR_JUNCTION_DEGREES = 94;
+const T_BAR_HEEL_DEGREES = 112;
 const T_BAR_TIP_DEGREES = 180 - RETENTIVE_END_DEGREES;
 
 /** From the buccal margin of the teeth to the control points of a bar's loop. */
-const BAR_LOOP_DEPTH_MM = 4.2;
+const BAR_LOOP_DEPTH_MM = 3.6;
 /** Where a bar leaves the meshwork, as a fraction of the first replaced tooth. */
 const BAR_ORIGIN_FRACTION = 0.33;
 
 function createArm(centerline: readonly Point[], getWidth: (fraction: number) => number): ClaspArm {
+  const middleIndex = Math.floor(centerline.length / 2);
+  const outline = createRibbon(centerline, getWidth);
   return {
-    outline: createRibbon(centerline, getWidth),
-    middle: centerline[Math.floor(centerline.length * 0.6)],
+    outline,
+    endOutline: outline.slice(middleIndex - 1, 1 - middleIndex),
+    sheen: createSpindle(centerline.slice(1, -1), SHEEN_WIDTH_MM),
+    anchor: centerline[middleIndex + 1],
     end: centerline[centerline.length - 1],
   };
 }
@@ -92,24 +101,31 @@ export interface BarOrigin {
 function createApproachArm(tipTrack: CrownTrack, degrees: number, origin: BarOrigin): ClaspArm {
   const { arch, position } = tipTrack;
   const saddleTooth = getToothFrame(arch, findNeighborPosition(position, origin.half) ?? position);
-  const proximalArcLength = getProximalArcLength(arch, position, origin.half);
-  const arcLength =
-    proximalArcLength +
-    getArcDirection(arch, position, origin.half) * saddleTooth.width * BAR_ORIGIN_FRACTION;
+  const arcLength = getProximalArcLength(
+    arch,
+    position,
+    origin.half,
+    saddleTooth.width * BAR_ORIGIN_FRACTION,
+  );
   const start = origin.hasMeshwork
     ? getArchPoint(arch, arcLength, getMeshworkHalfWidth(arch, arcLength))
     : getCrownEdgePoint({ ...tipTrack, half: origin.half }, 20, SHOULDER_WIDTH_MM / 2);
   const end = getCrownEdgePoint(tipTrack, degrees, 0);
   const { buccalAxis } = getToothFrame(arch, position);
-  const controlPoints = [
-    start,
-    getBuccalPoint(arch, arcLength, BAR_LOOP_DEPTH_MM),
-    { x: end.x + buccalAxis.x * BAR_LOOP_DEPTH_MM, y: end.y + buccalAxis.y * BAR_LOOP_DEPTH_MM },
-    end,
-  ];
+  const approach = {
+    x: end.x + buccalAxis.x * BAR_LOOP_DEPTH_MM,
+    y: end.y + buccalAxis.y * BAR_LOOP_DEPTH_MM,
+  };
+  const departure = getBuccalPoint(arch, arcLength, BAR_LOOP_DEPTH_MM);
+  const apex = getBuccalPoint(
+    arch,
+    getProximalArcLength(arch, position, origin.half, -1),
+    BAR_LOOP_DEPTH_MM,
+  );
+  const controlPoints = [start, departure, apex, approach, end];
   return createArm(
     divideRange(0, 1, 12).map((t) => evaluateBezier(controlPoints, t)),
-    (fraction) => interpolateNumber(SHOULDER_WIDTH_MM, BAR_END_WIDTH_MM, Math.sqrt(fraction)),
+    (fraction) => interpolateNumber(BAR_START_WIDTH_MM, BAR_END_WIDTH_MM, fraction),
   );
 }
 

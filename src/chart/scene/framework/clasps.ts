@@ -58,23 +58,25 @@ function createRetentiveArms(claspType: ClaspType, course: ClaspCourse): ClaspAr
 
 function createClaspGeometry(claspType: ClaspType, course: ClaspCourse): PartGeometry {
   const retentiveArms = createRetentiveArms(claspType, course);
-  const retentiveOutlines = retentiveArms.map((arm) => arm.outline);
   const hasReciprocalArm = claspType !== 'ring' && !CLASP_TABLE[claspType].isStressReleasing;
-  const reciprocalOutlines = hasReciprocalArm
-    ? [createReciprocalArm(course.track, course.startDegrees).outline]
+  const reciprocalArms = hasReciprocalArm
+    ? [createReciprocalArm(course.track, course.startDegrees)]
     : [];
-  const outlines = [...retentiveOutlines, ...reciprocalOutlines];
-  const retentiveTip = formatCircle(retentiveArms[retentiveArms.length - 1].end, TIP_RADIUS_MM);
+  const wireArms = isCastClasp(claspType) ? [] : retentiveArms;
+  const castArms = isCastClasp(claspType) ? [...retentiveArms, ...reciprocalArms] : reciprocalArms;
+  const casting = formatCasting(castArms.map((arm) => arm.outline));
+  const tipPoint = retentiveArms[retentiveArms.length - 1].end;
   return {
-    outlines,
-    anchor: retentiveArms[0].middle,
-    paths: isCastClasp(claspType)
-      ? { casting: formatCasting(outlines), retentiveTip }
-      : {
-          casting: formatCasting(reciprocalOutlines),
-          wire: formatCasting(retentiveOutlines),
-          retentiveTip,
-        },
+    outlines: [...castArms, ...wireArms].map((arm) => arm.outline),
+    anchor: retentiveArms[0].anchor,
+    paths: {
+      casting,
+      armEnd: formatCasting(castArms.map((arm) => arm.endOutline)),
+      arm: casting,
+      sheen: formatCasting(castArms.map((arm) => arm.sheen)),
+      wire: formatCasting(wireArms.map((arm) => arm.outline)),
+      retentiveTip: formatCircle(tipPoint, TIP_RADIUS_MM),
+    },
   };
 }
 

@@ -20,7 +20,7 @@ export interface FrameworkContext {
   readonly missingAttachments: readonly Attachment[];
 }
 
-function includesSurface(
+export function includesSurface(
   attachments: readonly Attachment[],
   position: number,
   surface: Attachment['surface'],

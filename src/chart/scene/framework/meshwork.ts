@@ -22,14 +22,16 @@ import { memoizeByArguments } from '../memoizeByArguments';
 import { isSurfaceDetached, type FrameworkContext } from './context';
 import { formatCasting, type FrameworkPart, type PartGeometry } from './parts';
 
-export const SADDLE_INSET_MM = 0.6;
+const SADDLE_INSET_MM = 0.6;
+/** Metal that extends this far past a tooth overlaps the saddle beside it. */
+export const SADDLE_OVERLAP_MM = SADDLE_INSET_MM + 0.2;
 const DETACHED_INSET_MM = 2.6;
 const MAX_INSET_FRACTION = 0.28;
 
 const LATTICE_PITCH_MM = 2.9;
 const LATTICE_BAR_WIDTH_MM = 0.8;
 const HOLE_RADIUS_MM = 0.8;
-const CORNER_RADIUS_MM = 1.6;
+const CORNER_RADIUS_MM = 1.4;
 
 const BUCCAL_FLANGE_WIDTH_MM = 2.7;
 const LINGUAL_FLANGE_WIDTH_MM = 1;
@@ -103,7 +105,11 @@ const getMeshworkGeometry = memoizeByArguments(
       .slice(1)
       .flatMap((rowEnd, index) => traceHoleRow(arch, crossbars[index], rowEnd));
     const outline = traceBand(divideRange(start, end, rowCount), CORNER_RADIUS_MM, getEdgePoint);
-    const finishLine = divideRange(start + CORNER_RADIUS_MM, end - CORNER_RADIUS_MM, rowCount);
+    const finishLine = divideRange(
+      start + LATTICE_BAR_WIDTH_MM,
+      end - LATTICE_BAR_WIDTH_MM,
+      rowCount,
+    );
     return {
       outlines: [outline],
       anchor: getArchPoint(arch, crossbars[Math.floor(crossbars.length / 2)], 0),

@@ -1,35 +1,45 @@
 import {
+  findNeighborPosition,
   getAbutment,
   getArchPoint,
+  getFacingHalf,
   getRestPoint,
   getToothFrame,
+  TOOTH_HALVES,
   type Arch,
   type Attachment,
   type Point,
   type ToothHalf,
 } from '../../../domain';
-import { getCrownEdgePoint, traceCrownEdge, type CrownTrack } from '../anatomy/crowns';
-import { getArcDirection, getLingualPoint, getProximalArcLength } from '../anatomy/toothRow';
-import { createCorner, createRibbon, type Outline } from '../geometry/outlines';
+import { traceCrownEdge, type CrownTrack } from '../anatomy/crowns';
+import { getLingualPoint, getProximalArcLength } from '../anatomy/toothRow';
+import { createCorner, createRibbon, createSpindle, type Outline } from '../geometry/outlines';
+import { movePoint } from '../geometry/points';
 import { memoizeByArguments } from '../memoizeByArguments';
-import type { FrameworkContext } from './context';
-import { getMeshworkHalfWidth } from './meshwork';
-import { formatCasting, type FrameworkPart, type PartGeometry } from './parts';
+import { includesSurface, type FrameworkContext } from './context';
+import { getMeshworkHalfWidth, SADDLE_OVERLAP_MM } from './meshwork';
+import { formatCasting, SHEEN_WIDTH_MM, type FrameworkPart, type PartGeometry } from './parts';
 
 export const STRUT_WIDTH_MM = 1.7;
 /** Past the lingual margin of the teeth. The major connector flares up to meet the strut. */
 const STRUT_LENGTH_MM = 1.2;
 
-/** How far a plate extends into the saddle: up to the first holes of the meshwork. */
-const PLATE_REACH_MM = 1.35;
-const PLATE_CROWN_OVERLAP_MM = 0.35;
-const PLATE_THICKNESS_MM = 1.2;
-const PLATE_BUCCAL_DEGREES = -34;
-const PLATE_LINGUAL_DEGREES = 46;
-const CINGULUM_PLATE_START_DEGREES = 8;
+/** Lingual of the contact point, where a strut passes under the rest. */
+const STRUT_START_OFFSET_MM = -0.95;
 
-function createGeometry(outlines: readonly Outline[], anchor: Point): PartGeometry {
-  return { outlines, anchor, paths: { casting: formatCasting(outlines) } };
+/** How far a proximal plate extends into the saddle: up to the first holes of the meshwork. */
+const PLATE_REACH_MM = 1.35;
+const PLATE_THICKNESS_MM = 1.25;
+const PLATE_OUTSET_MM = 0.15;
+const PLATE_BUCCAL_DEGREES = -26;
+const PLATE_LINGUAL_DEGREES = 36;
+const NECK_CORNER_RADIUS_MM = 0.3;
+
+const CINGULUM_PLATE_START_DEGREES = 8;
+const CINGULUM_PLATE_OUTSET_MM = -0.35;
+
+function createGeometry(outlines: readonly Outline[], anchor: Point, sheen = ''): PartGeometry {
+  return { outlines, anchor, paths: { casting: formatCasting(outlines), sheen } };
 }
 
 function traceStrut(arch: Arch, arcLength: number, start: Point): Outline {
@@ -39,73 +49,96 @@ function traceStrut(arch: Arch, arcLength: number, start: Point): Outline {
   );
 }
 
-function getPlateReach({ arch, position, half }: CrownTrack): number {
-  return (
-    getProximalArcLength(arch, position, half) +
-    getArcDirection(arch, position, half) * PLATE_REACH_MM
-  );
-}
-
 const getEmbrasureStrut = memoizeByArguments((arch: Arch, position: number, half: ToothHalf) => {
   const arcLength = getProximalArcLength(arch, position, half);
-  const strut = traceStrut(arch, arcLength, getArchPoint(arch, arcLength, 0));
+  const strut = traceStrut(arch, arcLength, getArchPoint(arch, arcLength, STRUT_START_OFFSET_MM));
   return createGeometry([strut], getLingualPoint(arch, arcLength, STRUT_LENGTH_MM));
 });
 
-/** Hugs the guide plane, and fills the space between the crown and the saddle. */
+/** Widens from the ends of the plate to the corners of the meshwork. */
+function tracePlateNeck(
+  { arch, position, half }: CrownTrack,
+  centerline: readonly Point[],
+): Outline {
+  const reach = getProximalArcLength(arch, position, half, PLATE_REACH_MM);
+  const halfWidth = getMeshworkHalfWidth(arch, reach);
+  const extendEnd = ([end, neighbor]: readonly Point[]): Point =>
+    movePoint(end, neighbor, -PLATE_THICKNESS_MM / 2);
+  return [
+    extendEnd(centerline),
+    ...centerline.slice(1, -1),
+    extendEnd([...centerline].reverse()),
+    getArchPoint(arch, reach, -halfWidth),
+    getArchPoint(arch, reach, halfWidth),
+  ].map((point) => createCorner(point, NECK_CORNER_RADIUS_MM));
+}
+
+/** A band that hugs the guide plane, and a neck that joins it to the saddle. */
 const getProximalPlate = memoizeByArguments((arch: Arch, position: number, half: ToothHalf) => {
   const track: CrownTrack = { arch, position, half, face: 'lingual' };
-  const reach = getPlateReach(track);
-  const halfWidth = getMeshworkHalfWidth(arch, reach);
-  const outerOutset = PLATE_THICKNESS_MM - PLATE_CROWN_OVERLAP_MM;
-  const plate = [
-    getCrownEdgePoint(track, PLATE_BUCCAL_DEGREES, outerOutset),
-    ...traceCrownEdge(
-      track,
-      PLATE_BUCCAL_DEGREES,
-      PLATE_LINGUAL_DEGREES,
-      () => -PLATE_CROWN_OVERLAP_MM,
-    ),
-    getCrownEdgePoint(track, PLATE_LINGUAL_DEGREES, outerOutset),
-    createCorner(getLingualPoint(arch, reach, STRUT_LENGTH_MM), 0),
-    createCorner(getArchPoint(arch, reach, halfWidth), 0),
-  ];
+  const centerline = traceCrownEdge(
+    track,
+    PLATE_BUCCAL_DEGREES,
+    PLATE_LINGUAL_DEGREES,
+    () => PLATE_OUTSET_MM,
+  );
   return createGeometry(
-    [plate],
-    getCrownEdgePoint(track, PLATE_LINGUAL_DEGREES / 2, outerOutset / 2),
+    [createRibbon(centerline, () => PLATE_THICKNESS_MM), tracePlateNeck(track, centerline)],
+    centerline[centerline.length - 1],
+    formatCasting([createSpindle(centerline, SHEEN_WIDTH_MM)]),
   );
 });
 
-/** Wraps the lingual corner of an anterior abutment, from its cingulum to the saddle. */
+/** Wraps the lingual corner of an anterior tooth, from its cingulum to the metal beside it. */
 function traceCingulumPlate(arch: Arch, position: number, half: ToothHalf): Outline {
   const track: CrownTrack = { arch, position, half, face: 'lingual' };
-  const reach = getPlateReach(track);
+  const reach = getProximalArcLength(arch, position, half, SADDLE_OVERLAP_MM);
   return [
-    ...traceCrownEdge(track, CINGULUM_PLATE_START_DEGREES, 90, () => -PLATE_CROWN_OVERLAP_MM),
+    ...traceCrownEdge(track, CINGULUM_PLATE_START_DEGREES, 90, () => CINGULUM_PLATE_OUTSET_MM),
     createCorner(
       getLingualPoint(arch, getToothFrame(arch, position).arcLength, STRUT_LENGTH_MM),
       0,
     ),
     createCorner(getLingualPoint(arch, reach, STRUT_LENGTH_MM), 0),
-    createCorner(getArchPoint(arch, reach, 0), 0),
+    createCorner(getArchPoint(arch, reach, STRUT_START_OFFSET_MM), 0),
   ];
 }
 
 const getCingulumStrut = memoizeByArguments(
-  (arch: Arch, position: number, ...spanFacingHalves: ToothHalf[]) => {
+  (arch: Arch, position: number, ...joinedHalves: ToothHalf[]) => {
     const { arcLength } = getToothFrame(arch, position);
     const strut = traceStrut(arch, arcLength, getRestPoint(arch, position, 'cingulum'));
-    const plates = spanFacingHalves.map((half) => traceCingulumPlate(arch, position, half));
+    const plates = joinedHalves.map((half) => traceCingulumPlate(arch, position, half));
     return createGeometry([strut, ...plates], getLingualPoint(arch, arcLength, STRUT_LENGTH_MM));
   },
 );
 
+/** A cingulum strut merges with a saddle or strut beside it, since a gap would be a mere slit. */
+export function listJoinedHalves(
+  { analysis, attachments }: FrameworkContext,
+  position: number,
+): ToothHalf[] {
+  const { spanFacingHalves } = getAbutment(analysis, position);
+  return TOOTH_HALVES.filter((half) => {
+    const neighborPosition = findNeighborPosition(position, half);
+    return (
+      spanFacingHalves.includes(half) ||
+      includesSurface(attachments, position, half) ||
+      (neighborPosition !== null &&
+        includesSurface(attachments, neighborPosition, getFacingHalf(neighborPosition, position)))
+    );
+  });
+}
+
 function getConnectorGeometry(
-  { arch, analysis }: FrameworkContext,
+  context: FrameworkContext,
   { position, surface }: Attachment,
 ): PartGeometry {
+  const { arch, analysis } = context;
+  if (surface === 'lingual') {
+    return getCingulumStrut(arch, position, ...listJoinedHalves(context, position));
+  }
   const { spanFacingHalves } = getAbutment(analysis, position);
-  if (surface === 'lingual') return getCingulumStrut(arch, position, ...spanFacingHalves);
   return spanFacingHalves.includes(surface)
     ? getProximalPlate(arch, position, surface)
     : getEmbrasureStrut(arch, position, surface);

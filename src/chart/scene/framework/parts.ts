@@ -6,10 +6,15 @@ export type PartLayer =
   | 'acrylicBase'
   | 'casting'
   | 'finishLine'
+  | 'armEnd'
+  | 'arm'
+  | 'sheen'
   | 'wire'
   | 'rest'
   | 'indirectRetainerMark'
   | 'retentiveTip';
+
+export const SHEEN_WIDTH_MM = 0.36;
 
 export interface PartGeometry {
   /** The silhouette of the metal, for hit-testing and selection. */

@@ -15,15 +15,15 @@ import type { FrameworkPart, PartGeometry } from './parts';
 /** A spoon: widest at the marginal ridge, with its apex in the fossa. */
 // prettier-ignore
 const DISTAL_REST: readonly CrownPoint[] = [
-  [1.02, 0.12], [0.96, 0.42], [0.62, 0.33], [0.24, 0.1],
-  [0.24, -0.1], [0.62, -0.33], [0.96, -0.42], [1.02, -0.12],
+  [1.1, 0.14], [0.98, 0.38], [0.62, 0.3], [0.3, 0.12],
+  [0.3, -0.12], [0.62, -0.3], [0.98, -0.38], [1.1, -0.14],
 ];
 
 /** A chevron that points to the incisal edge. */
 // prettier-ignore
 const CINGULUM_REST: readonly CrownPoint[] = [
-  [0, -0.12], [0.3, -0.3], [0.66, -0.56], [0.46, -0.9],
-  [0, -0.72], [-0.46, -0.9], [-0.66, -0.56], [-0.3, -0.3],
+  [0, -0.14], [0.26, -0.32], [0.62, -0.58], [0.42, -0.88],
+  [0, -0.68], [-0.42, -0.88], [-0.62, -0.58], [-0.26, -0.32],
 ];
 
 const REST_TEMPLATES: Record<RestSurface, readonly CrownPoint[]> = {

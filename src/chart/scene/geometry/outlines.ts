@@ -95,3 +95,11 @@ export function createRibbon(
     });
   return [...traceEdge(1), ...traceEdge(-1).reverse()];
 }
+
+/** A ribbon that tapers towards both ends. */
+export function createSpindle(centerline: readonly Point[], maxWidth: number): Outline {
+  return createRibbon(
+    centerline,
+    (fraction) => maxWidth * (0.25 + 0.75 * Math.sin(fraction * Math.PI)),
+  );
+}

@@ -5,14 +5,15 @@ import {
   isToothCounted,
   type Arch,
   type Dentition,
+  type Point,
   type UndercutDepth,
   type UndercutZone,
 } from '../../../domain';
-import { getCrownEdgePoint, traceCrownEdge, type CrownTrack } from '../anatomy/crowns';
+import { getCrownEdgePoint, type CrownTrack } from '../anatomy/crowns';
 import { getLingualPoint } from '../anatomy/toothRow';
-import { createRibbon, formatOutline } from '../geometry/outlines';
+import { formatOutline } from '../geometry/outlines';
 import { formatPolyline } from '../geometry/paths';
-import { divideRange } from '../geometry/points';
+import { divideRange, interpolateNumber } from '../geometry/points';
 import { memoizeByArguments } from '../memoizeByArguments';
 import { mergePaths, type Shape } from '../shapes';
 import { drawCenteredText } from './labels';
@@ -23,12 +24,12 @@ interface Undercut {
   readonly depth: UndercutDepth;
 }
 
-const ZONE_START_DEGREES = 32;
-const ZONE_END_DEGREES = 70;
-/** Wider than a clasp arm, so that the zone shows on both sides of one. */
-const ZONE_WIDTH_MM = 3.2;
-const ZONE_OUTSET_MM = -0.1;
-const HATCH_LINE_COUNT = 4;
+const ZONE_START_DEGREES = 15;
+const ZONE_END_DEGREES = 94;
+/** The crescent is wider than a clasp arm, so that it shows on both sides of one. */
+const ZONE_INSET_MM = 1.75;
+const ZONE_OUTSET_MM = 1.6;
+const HATCH_FRACTIONS = divideRange(0.2, 0.8, 4);
 
 const DEPTH_LABEL_DISTANCE_MM = 3.8;
 const DEPTH_LABEL_FONT_SIZE_MM = 2.3;
@@ -50,24 +51,23 @@ const getZonePaths = memoizeByArguments((arch: Arch, position: number, zone: Und
     half: getUndercutHalf(zone),
     face: getUndercutFace(zone),
   };
-  const centerline = traceCrownEdge(
-    track,
-    ZONE_START_DEGREES,
-    ZONE_END_DEGREES,
-    () => ZONE_OUTSET_MM,
+  const getCrescentPoint = (fraction: number, maxOutsetMm: number): Point =>
+    getCrownEdgePoint(
+      track,
+      interpolateNumber(ZONE_START_DEGREES, ZONE_END_DEGREES, fraction),
+      maxOutsetMm * 2 * Math.sqrt(fraction * (1 - fraction)),
+    );
+  const fractions = divideRange(0, 1, 8).slice(1);
+  const area = formatOutline([
+    ...fractions.map((fraction) => getCrescentPoint(fraction, ZONE_OUTSET_MM)),
+    ...fractions.map((fraction) => getCrescentPoint(1 - fraction, -ZONE_INSET_MM)),
+  ]);
+  const hatchLines = HATCH_FRACTIONS.map((fraction) =>
+    formatPolyline(
+      [-ZONE_INSET_MM, ZONE_OUTSET_MM].map((outset) => getCrescentPoint(fraction, outset * 0.75)),
+    ),
   );
-  const hatchHalfLength = ZONE_WIDTH_MM * 0.36;
-  const hatchLines = divideRange(ZONE_START_DEGREES, ZONE_END_DEGREES, HATCH_LINE_COUNT - 1).map(
-    (degrees) =>
-      formatPolyline([
-        getCrownEdgePoint(track, degrees, ZONE_OUTSET_MM - hatchHalfLength),
-        getCrownEdgePoint(track, degrees, ZONE_OUTSET_MM + hatchHalfLength),
-      ]),
-  );
-  return {
-    area: formatOutline(createRibbon(centerline, () => ZONE_WIDTH_MM)),
-    hatching: hatchLines.join(''),
-  };
+  return { area, hatching: hatchLines.join('') };
 });
 
 /** Hatching keeps the zones distinct from metal in a greyscale print. */
@@ -82,9 +82,19 @@ export function drawUndercutZones(dentition: Dentition): Shape[] {
     ),
     ...mergePaths(
       zones.map((zone) => zone.hatching),
-      { stroke: 'enamel', strokeWidth: 0.2, strokeOpacity: 0.85 },
+      { stroke: 'enamel', strokeWidth: 0.16, strokeOpacity: 0.7 },
     ),
   ];
+}
+
+/** Lets the zones show through a plate or a connector that covers them. */
+export function drawUndercutTint(dentition: Dentition): Shape[] {
+  return mergePaths(
+    listUndercuts(dentition).map(
+      ({ position, zone }) => getZonePaths(dentition.arch, position, zone).area,
+    ),
+    { fill: 'undercutZone', fillOpacity: 0.6 },
+  );
 }
 
 export function drawUndercutDepths(dentition: Dentition): Shape[] {

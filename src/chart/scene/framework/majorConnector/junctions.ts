@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit/array';
+import { clamp } from 'es-toolkit/math';
 
 import {
   getAbutment,
@@ -7,11 +8,10 @@ import {
   getToothFrame,
   type Arch,
   type Attachment,
-  type ToothHalf,
+  type Span,
 } from '../../../../domain';
 import { getCrownEdgePoint, type CrownTrack } from '../../anatomy/crowns';
 import {
-  getArcDirection,
   getArcRange,
   getLingualPoint,
   getProximalArcLength,
@@ -22,8 +22,8 @@ import { createCorner, type Vertex } from '../../geometry/outlines';
 import { getDistance } from '../../geometry/points';
 import { memoizeByArguments } from '../../memoizeByArguments';
 import type { FrameworkContext } from '../context';
-import { getMeshworkHalfWidth, getSaddleRange, SADDLE_INSET_MM } from '../meshwork';
-import { STRUT_WIDTH_MM } from '../minorConnectors';
+import { getMeshworkHalfWidth, getSaddleRange, SADDLE_OVERLAP_MM } from '../meshwork';
+import { listJoinedHalves, STRUT_WIDTH_MM } from '../minorConnectors';
 
 /** A range in which the major connector's border rises to a saddle, a strut or a plated tooth. */
 export interface Junction extends ArcRange {
@@ -31,16 +31,16 @@ export interface Junction extends ArcRange {
   readonly crest: readonly Vertex[];
 }
 
-const MESHWORK_OVERLAP_MM = 0.5;
-const SADDLE_CORNER_RADIUS_MM = 0.3;
-
-/** Extends a junction past its tooth, so that it overlaps the junction of a saddle beside it. */
-const SADDLE_OVERLAP_MM = SADDLE_INSET_MM + 0.01;
+const MESHWORK_OVERLAP_MM = 0.78;
+const MIN_SADDLE_JUNCTION_MM = 11;
+const MAX_FREE_END_INSET_MM = 14;
+const SADDLE_CORNER_RADIUS_MM = 0.1;
 
 /** The scalloped edge of a plate, as [degrees from the contact point, millimetres onto the crown]. */
 // prettier-ignore
 const PLATE_SCALLOP = [[38, 0.55], [64, 1], [90, 1.25], [116, 1], [142, 0.55]];
-const PLATE_PEAK_OFFSET_MM = -0.5;
+/** From the lingual margin of the teeth into each embrasure. */
+const PLATE_PEAK_HEIGHT_MM = 2.6;
 const PLATE_PEAK_RADIUS_MM = 0.2;
 
 const getSaddleJunction = memoizeByArguments((arch: Arch, start: number, end: number): Junction => {
@@ -73,22 +73,13 @@ const getStrutJunction = memoizeByArguments((arch: Arch, arcLength: number): Jun
   };
 });
 
-function createCingulumJunction(
-  arch: Arch,
-  position: number,
-  spanFacingHalves: readonly ToothHalf[],
-): Junction {
-  const strut = getStrutJunction(arch, getToothFrame(arch, position).arcLength);
-  const saddleEdges = spanFacingHalves.map(
-    (half) =>
-      getProximalArcLength(arch, position, half) +
-      getArcDirection(arch, position, half) * SADDLE_OVERLAP_MM,
+function createCingulumJunction(context: FrameworkContext, position: number): Junction {
+  const { arch } = context;
+  const { start, end, crest } = getStrutJunction(arch, getToothFrame(arch, position).arcLength);
+  const edges = listJoinedHalves(context, position).map((half) =>
+    getProximalArcLength(arch, position, half, SADDLE_OVERLAP_MM),
   );
-  return {
-    ...strut,
-    start: Math.min(strut.start, ...saddleEdges),
-    end: Math.max(strut.end, ...saddleEdges),
-  };
+  return { start: Math.min(start, ...edges), end: Math.max(end, ...edges), crest };
 }
 
 const getPlateJunction = memoizeByArguments((arch: Arch, position: number): Junction => {
@@ -100,7 +91,7 @@ const getPlateJunction = memoizeByArguments((arch: Arch, position: number): Junc
     face: 'lingual',
   };
   const createPeak = (arcLength: number): Vertex =>
-    createCorner(getArchPoint(arch, arcLength, PLATE_PEAK_OFFSET_MM), PLATE_PEAK_RADIUS_MM);
+    createCorner(getLingualPoint(arch, arcLength, -PLATE_PEAK_HEIGHT_MM), PLATE_PEAK_RADIUS_MM);
   return {
     start: start - SADDLE_OVERLAP_MM,
     end: end + SADDLE_OVERLAP_MM,
@@ -114,34 +105,47 @@ const getPlateJunction = memoizeByArguments((arch: Arch, position: number): Junc
 
 /** Returns nothing for a proximal plate, which joins the junction of its saddle. */
 function listStrutJunctions(
-  { arch, analysis }: FrameworkContext,
+  context: FrameworkContext,
   { position, surface }: Attachment,
 ): Junction[] {
-  const { spanFacingHalves } = getAbutment(analysis, position);
-  if (surface === 'lingual') return [createCingulumJunction(arch, position, spanFacingHalves)];
-  if (spanFacingHalves.includes(surface)) return [];
+  const { arch, analysis } = context;
+  if (surface === 'lingual') return [createCingulumJunction(context, position)];
+  if (getAbutment(analysis, position).spanFacingHalves.includes(surface)) return [];
   return [getStrutJunction(arch, getProximalArcLength(arch, position, surface))];
 }
 
-export function sortJunctions(junctions: readonly Junction[]): Junction[] {
-  return [...junctions].sort((first, second) => first.start - second.start);
+/** A mandibular connector leaves the back of a distal extension to the acrylic flange. */
+function createSpanJunction(
+  context: FrameworkContext,
+  { saddlePositions, freeEndSide }: Span,
+): Junction {
+  const { arch } = context;
+  const { start, end } = getSaddleRange(context, saddlePositions);
+  const inset =
+    arch === 'mandibular'
+      ? clamp(end - start - MIN_SADDLE_JUNCTION_MM, 0, MAX_FREE_END_INSET_MM)
+      : 0;
+  return getSaddleJunction(
+    arch,
+    freeEndSide === 'right' ? start + inset : start,
+    freeEndSide === 'left' ? end - inset : end,
+  );
 }
 
 /** Returns the junctions in ascending arc length. Every span has one, with or without meshwork. */
 export function listJunctions(
   context: FrameworkContext,
-  platedPositions: readonly number[],
+  platedPositions: readonly number[] = [],
 ): Junction[] {
   const { arch, analysis, attachments } = context;
-  const saddles = analysis.spans.map(({ saddlePositions }) => {
-    const { start, end } = getSaddleRange(context, saddlePositions);
-    return getSaddleJunction(arch, start, end);
-  });
+  const saddles = analysis.spans.map((span) => createSpanJunction(context, span));
   const plates = platedPositions.map((position) => getPlateJunction(arch, position));
   const struts = attachments
     .flatMap((attachment) => listStrutJunctions(context, attachment))
     .filter((strut) => !plates.some((plate) => strut.start < plate.end && plate.start < strut.end));
   // The two surfaces of an embrasure share one strut.
   const uniqueStruts = uniqBy(struts, (strut) => strut.start.toFixed(3));
-  return sortJunctions([...saddles, ...plates, ...uniqueStruts]);
+  return [...saddles, ...plates, ...uniqueStruts].sort(
+    (first, second) => first.start - second.start,
+  );
 }

@@ -1,17 +1,16 @@
 import { filterComponents, listPlatedPositions, type MajorConnectorType } from '../../../../domain';
 import type { FrameworkContext } from '../context';
 import { formatCasting, type FrameworkPart } from '../parts';
-import { traceBandOutline } from './bandOutline';
-import { getBorderPoint } from './gingivalBorder';
+import { traceBand } from './bandOutline';
+import type { ConnectorOutline } from './gingivalBorder';
 import { listJunctions } from './junctions';
-import {
-  traceAnteriorPosteriorStrap,
-  traceFullPalate,
-  tracePalatalStrap,
-  type ConnectorOutline,
-} from './palatalOutlines';
+import { traceAnteriorPosteriorStrap, traceFullPalate } from './palatalPlates';
+import { tracePalatalStrap } from './palatalStrap';
 
-const BAND_WIDTHS_MM = { lingualBar: 3.5, lingualPlate: 2.8, horseshoe: 7 };
+/** Widths beyond the gingival clearance line. */
+const LINGUAL_BAR_WIDTH_MM = 3.7;
+const LINGUAL_PLATE_WIDTH_MM = 2.4;
+const HORSESHOE_WIDTH_MM = 6;
 
 /** The plate leaves out a tooth that lacks a minor connector, since it would hide that flaw. */
 function listCoveredPositions({ analysis, missingAttachments }: FrameworkContext): number[] {
@@ -21,22 +20,24 @@ function listCoveredPositions({ analysis, missingAttachments }: FrameworkContext
 }
 
 function traceConnector(context: FrameworkContext, type: MajorConnectorType): ConnectorOutline {
-  const junctions = listJunctions(
-    context,
-    type === 'lingualPlate' ? listCoveredPositions(context) : [],
-  );
+  const { arch } = context;
   switch (type) {
+    case 'lingualBar':
+      return traceBand(arch, listJunctions(context), LINGUAL_BAR_WIDTH_MM);
+    case 'lingualPlate':
+      return traceBand(
+        arch,
+        listJunctions(context, listCoveredPositions(context)),
+        LINGUAL_PLATE_WIDTH_MM,
+      );
+    case 'horseshoe':
+      return traceBand(arch, listJunctions(context), HORSESHOE_WIDTH_MM);
     case 'palatalStrap':
-      return tracePalatalStrap(junctions);
+      return tracePalatalStrap(listJunctions(context));
     case 'anteriorPosteriorStrap':
-      return traceAnteriorPosteriorStrap(junctions);
+      return traceAnteriorPosteriorStrap(listJunctions(context));
     case 'fullPalate':
-      return traceFullPalate(junctions);
-    default:
-      return {
-        outline: traceBandOutline(context.arch, junctions, BAND_WIDTHS_MM[type]),
-        anchor: getBorderPoint(context.arch, 0, BAND_WIDTHS_MM[type] / 2),
-      };
+      return traceFullPalate(listJunctions(context));
   }
 }
 
