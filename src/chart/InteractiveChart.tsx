@@ -9,6 +9,7 @@ import {
   type Notation,
   type Point,
 } from '../domain';
+import { useStableCallback } from '../ui';
 import { FrameworkLayer } from './FrameworkLayer';
 import { PulsingHighlight } from './PulsingHighlight';
 import { buildScene, type SceneOptions } from './scene/buildScene';
@@ -23,7 +24,6 @@ import { CHART_ASPECT_RATIO, convertToChartPoint } from './scene/viewBoxes';
 import { SceneSvg } from './SceneSvg';
 import { ToothAccessibilityView, type ToothDescription } from './ToothAccessibilityView';
 import { useChartGesture } from './useChartGesture';
-import { useStableCallback } from './useStableCallback';
 
 export interface InteractiveChartProps extends Pick<
   SceneOptions,

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
 import type { Point } from '../domain';
-import { useStableCallback } from './useStableCallback';
+import { useStableCallback } from '../ui';
 
 const LONG_PRESS_DURATION_MS = 450;
 const MAX_TOUCH_TRAVEL_POINTS = 16;

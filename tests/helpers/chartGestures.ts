@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { Arch, Point } from '../../src/domain';
@@ -13,7 +14,8 @@ import {
 async function fireChartGesture(gestureTestId: string, getPoint: (chartWidth: number) => Point) {
   const chart = await screen.findByTestId(CHART_TEST_ID);
   const point = getPoint(StyleSheet.flatten(chart.props.style).width);
-  await act(async () => fireGestureHandler(getByGestureTestId(gestureTestId), [point]));
+  const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ ...point, state }));
+  await act(async () => fireGestureHandler(getByGestureTestId(gestureTestId), events));
 }
 
 export function tapTooth(fdiNumber: number, surface?: ToothSurface) {
