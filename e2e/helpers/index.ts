@@ -2,5 +2,7 @@ export { expect } from '@playwright/test';
 
 export * from './app';
 export * from './chart';
+export * from './designer';
 export { test } from './fixtures';
 export * from './touch';
+export * from './practice';

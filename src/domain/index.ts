@@ -47,6 +47,6 @@ export * from './practice/random';
 export * from './practice/reviewItem';
 export * from './practice/rounds';
 export { keepUndercuts } from './practice/survey';
-export * from './practice/surveyedCase';
+export { generateSurveyedCase, listClinicalNotes } from './practice/surveyedCase';
 export * from './practice/topicAccuracy';
 export * from './practice/topics';

@@ -9,7 +9,7 @@ import { planClaspRests } from '../framework/restPlan';
 import { analyzeArch, getAbutment, type ArchAnalysis } from '../kennedy/analyzeArch';
 import type { ClaspItem } from './items';
 import { pickElement, sampleUntilAccepted, shuffleElements, type RandomSource } from './random';
-import { generateSurveyedCase } from './surveyedCase';
+import { generateUncheckedCase, hasErrorOrWarning } from './surveyedCase';
 
 const DISTRACTOR_COUNT = 3;
 
@@ -71,14 +71,14 @@ function pickDistractors(
 export function generateClaspItem(random: RandomSource, correctAnswer: ClaspType): ClaspItem {
   const condition = correctAnswer === 'rpa' ? 'shallowVestibule' : undefined;
   return sampleUntilAccepted((): ClaspItem | null => {
-    const design = generateSurveyedCase(random, { condition });
+    const design = generateUncheckedCase(random, { condition });
     const positions = filterComponents(design.components, 'clasp')
       .filter((clasp) => clasp.detail === correctAnswer)
       .flatMap((clasp) => clasp.toothPositions);
     if (positions.length === 0) return null;
     const position = pickElement(random, positions);
     const distractors = pickDistractors(random, analyzeArch(design.dentition), position);
-    if (distractors.length < DISTRACTOR_COUNT) return null;
+    if (distractors.length < DISTRACTOR_COUNT || hasErrorOrWarning(design)) return null;
     const options = shuffleElements(random, [correctAnswer, ...distractors]);
     return { mode: 'whichClasp', topic: 'retention', design, correctAnswer, position, options };
   });

@@ -1,7 +1,7 @@
 import { RULE_TABLE } from '../check/ruleTable';
 import type { Notation } from '../dentition/notation';
 import { CLASP_TABLE } from '../framework/claspTable';
-import { formatComponentTitle } from '../framework/componentLabels';
+import { formatComponentTitle, getComponentLabel } from '../framework/componentLabels';
 import { explainComponent } from '../framework/explainComponent';
 import { createManualClasp, findPlacementProblem } from '../framework/placement';
 import { analyzeArch } from '../kennedy/analyzeArch';
@@ -32,7 +32,7 @@ function explainVerdict(item: Answered<ReviewItem>, notation: Notation): AnswerE
     return { answerLabel, title: RULE_TABLE[ruleId].title, reason: `${message} ${fix}` };
   }
   const { dentition, components } = design;
-  const subject = formatComponentTitle(dentition.arch, flawedCase.correctComponent, notation);
+  const subject = getComponentLabel(flawedCase.correctComponent);
   const purpose = explainComponent(dentition, components, flawedCase.correctComponent, notation);
   return { answerLabel, title: 'This design has no flaw', reason: `${subject}: ${purpose}` };
 }

@@ -11,7 +11,7 @@ import { analyzeArch } from '../kennedy/analyzeArch';
 import { FLAW_TABLE, type ComponentChange, type FlawRuleId } from './flawTable';
 import { pickElement, sampleUntilAccepted, type RandomSource } from './random';
 import { keepUndercuts } from './survey';
-import { generateSurveyedCase } from './surveyedCase';
+import { generateUncheckedCase } from './surveyedCase';
 
 export type { FlawRuleId };
 
@@ -74,7 +74,7 @@ function injectFlaw(
 /** Returns one case with and without an error of `ruleId`. Only its clasped teeth are surveyed. */
 export function generateFlawedCase(random: RandomSource, ruleId: FlawRuleId): FlawedCase {
   return sampleUntilAccepted(() => {
-    const design = generateSurveyedCase(random, { condition: FLAW_TABLE[ruleId].condition });
+    const design = generateUncheckedCase(random, { condition: FLAW_TABLE[ruleId].condition });
     const claspedPositions = filterComponents(design.components, 'clasp').flatMap(
       (clasp) => clasp.toothPositions,
     );

@@ -1,10 +1,9 @@
-import { groupBy, uniq } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array';
 
 import { RULE_TABLE } from '../check/ruleTable';
-import { getTooth, type Dentition, type ToothState } from '../dentition/dentition';
-import { formatList, formatToothList, type Notation } from '../dentition/notation';
+import { getTooth, type Dentition } from '../dentition/dentition';
+import { formatToothList, type Notation } from '../dentition/notation';
 import { ARCH_LABELS } from '../dentition/teeth';
-import { formatUndercutDepth, UNDERCUT_LABELS } from '../dentition/undercuts';
 import { getComponentLabel } from '../framework/componentLabels';
 import { filterComponents, type Clasp } from '../framework/components';
 import type { Design } from '../framework/design';
@@ -40,18 +39,17 @@ export function formatDesignSubtitle({ dentition, components }: Design): string 
 export interface ClaspSummary {
   /** Example: "RPI on 45 and 35". */
   readonly title: string;
-  /** Example: "mesiobuccal 0.25 mm". */
+  /** Example: "MB 0.25 mm". */
   readonly undercuts: string;
 }
 
-function formatUndercut({ undercutLocation, undercutDepth }: ToothState): string {
-  return `${UNDERCUT_LABELS[undercutLocation].toLowerCase()} ${formatUndercutDepth(undercutDepth)}`;
-}
-
 function formatClaspUndercuts(dentition: Dentition, { toothPositions }: Clasp): string {
-  return formatList(
-    uniq(toothPositions.map((position) => formatUndercut(getTooth(dentition, position)))),
-  );
+  const undercuts = toothPositions
+    .map((position) => getTooth(dentition, position))
+    .map(
+      ({ undercutLocation, undercutDepth }) => `${undercutLocation} ${undercutDepth.toFixed(2)}`,
+    );
+  return `${undercuts.join(', ')} mm`;
 }
 
 /** Lists the clasps of a card. Clasps of one type in equal undercuts share an entry. */

@@ -68,12 +68,13 @@ function isTeachingPattern({ spans, abutments }: ArchAnalysis): boolean {
   );
 }
 
-function isModelAnswer({ dentition, components }: Design): boolean {
-  return (
-    !listRestSeats(components).some(({ position }) => isWeakIncisor(dentition.arch, position)) &&
-    collectFindings(dentition, components, DEFAULT_NOTATION).every(
-      ({ severity }) => severity === 'tip',
-    )
+function hasRestOnWeakIncisor({ dentition, components }: Design): boolean {
+  return listRestSeats(components).some(({ position }) => isWeakIncisor(dentition.arch, position));
+}
+
+export function hasErrorOrWarning({ dentition, components }: Design): boolean {
+  return collectFindings(dentition, components, DEFAULT_NOTATION).some(
+    ({ severity }) => severity !== 'tip',
   );
 }
 
@@ -81,11 +82,8 @@ function pickCondition(random: RandomSource, arch: Arch): ClinicalCondition | nu
   return random() < CONDITION_PROBABILITY ? pickElement(random, listArchConditions(arch)) : null;
 }
 
-/**
- * Returns a realistic case with its generated design, which has no error or warning and no rest on
- * a weak incisor. Every canine, premolar and molar has an undercut, whether or not it is clasped.
- */
-export function generateSurveyedCase(random: RandomSource, request: CaseRequest = {}): Design {
+/** Leaves the check, which is the costly step, to a caller that may reject the case without it. */
+export function generateUncheckedCase(random: RandomSource, request: CaseRequest): Design {
   const kennedyClass = request.kennedyClass ?? pickWeighted(random, CLASS_WEIGHTS);
   const arches = request.condition ? CLINICAL_CONDITION_TABLE[request.condition].arches : ARCHES;
   const arch = pickElement(random, arches);
@@ -98,6 +96,17 @@ export function generateSurveyedCase(random: RandomSource, request: CaseRequest 
     );
     if (!isTeachingPattern(analysis)) return null;
     const design = generateDesign(surveyDentition(random, analysis));
-    return isModelAnswer(design) ? design : null;
+    return hasRestOnWeakIncisor(design) ? null : design;
+  });
+}
+
+/**
+ * Returns a realistic case with its generated design, which has no error or warning and no rest on
+ * a weak incisor. Every canine, premolar and molar has an undercut, whether or not it is clasped.
+ */
+export function generateSurveyedCase(random: RandomSource, request: CaseRequest = {}): Design {
+  return sampleUntilAccepted(() => {
+    const design = generateUncheckedCase(random, request);
+    return hasErrorOrWarning(design) ? null : design;
   });
 }

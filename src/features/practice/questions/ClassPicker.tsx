@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { KENNEDY_CLASSES, MAX_QUIZ_MODIFICATION_COUNT, type KennedyClass } from '../../../domain';
 import { useServices } from '../../../services';
-import { MAX_FIXED_BAR_FONT_SCALE, OptionButton, spacing, Stepper, Text } from '../../../ui';
+import { FixedBar, OptionButton, spacing, Stepper, Text } from '../../../ui';
 import { useIsCompactHeight } from '../useIsCompactHeight';
 
 export interface ClassSelection {
@@ -30,14 +30,11 @@ export function ClassPicker({ value, onChange }: ClassPickerProps): ReactElement
   }
 
   return (
-    <View style={styles.picker}>
+    <FixedBar style={styles.picker}>
       <View role="radiogroup" aria-label="Kennedy class" style={styles.classes}>
         {KENNEDY_CLASSES.map((kennedyClass) => {
           const isSelected = kennedyClass === value.kennedyClass;
-          const textProps = {
-            color: isSelected ? 'onPrimary' : 'text',
-            maxFontSizeMultiplier: MAX_FIXED_BAR_FONT_SCALE,
-          } as const;
+          const color = isSelected ? 'onPrimary' : 'text';
           return (
             <OptionButton
               key={kennedyClass}
@@ -46,10 +43,10 @@ export function ClassPicker({ value, onChange }: ClassPickerProps): ReactElement
               onPress={() => selectClass(kennedyClass)}
               style={[styles.classOption, isCompact && styles.compactOption]}
             >
-              <Text variant="captionStrong" {...textProps}>
+              <Text variant="captionStrong" color={color}>
                 Class
               </Text>
-              <Text variant="title" {...textProps}>
+              <Text variant="title" color={color}>
                 {kennedyClass}
               </Text>
             </OptionButton>
@@ -64,7 +61,7 @@ export function ClassPicker({ value, onChange }: ClassPickerProps): ReactElement
         disabled={value.kennedyClass === 'IV'}
         onChange={(modificationCount) => onChange({ ...value, modificationCount })}
       />
-    </View>
+    </FixedBar>
   );
 }
 

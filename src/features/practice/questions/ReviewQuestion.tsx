@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { VERDICT_LABELS, type ReviewItem, type Verdict } from '../../../domain';
-import { Button, Screen, spacing } from '../../../ui';
+import { Button, FixedBar, Screen, spacing } from '../../../ui';
 import { DesignCard } from './DesignCard';
 import type { QuestionProps } from './questionProps';
 import { QuestionTitle } from './QuestionTitle';
@@ -27,7 +27,7 @@ export function ReviewQuestion({
       header={header}
       contentStyle={styles.content}
       footer={
-        <View style={styles.verdicts}>
+        <FixedBar style={styles.verdicts}>
           <Button
             label={VERDICT_LABELS.return}
             variant="errorTonal"
@@ -43,7 +43,7 @@ export function ReviewQuestion({
             onPress={() => submitVerdict('approve')}
             style={styles.verdict}
           />
-        </View>
+        </FixedBar>
       }
     >
       <QuestionTitle title="Is this ready for the lab?" />
@@ -59,6 +59,6 @@ export function ReviewQuestion({
 const styles = StyleSheet.create({
   content: { gap: spacing.sm },
   deck: { flexGrow: 1, justifyContent: 'center' },
-  verdicts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  verdict: { flexGrow: 1, minWidth: '45%' },
+  verdicts: { flexDirection: 'row', gap: spacing.sm },
+  verdict: { flex: 1, paddingHorizontal: spacing.sm },
 });

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { explainAnswer, isAnswerCorrect, type AnsweredItem } from '../../../domain';
 import {
   Button,
+  FixedBar,
   Icon,
   MAX_CONTENT_WIDTH_POINTS,
   radii,
@@ -68,7 +69,7 @@ export function FeedbackPanel({
         <Text variant="bodyStrong">{title}</Text>
         <ExplanationText explanation={explanation} />
       </ScrollView>
-      <View style={styles.actions}>
+      <FixedBar style={styles.actions}>
         <Button
           label="Learn more"
           variant="secondary"
@@ -77,7 +78,7 @@ export function FeedbackPanel({
           style={styles.guideButton}
         />
         <Button label={nextLabel} onPress={onNext} style={styles.nextButton} />
-      </View>
+      </FixedBar>
     </Animated.View>
   );
 }

@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { IconButton, spacing } from '../../../ui';
+import { FixedBar, IconButton, spacing } from '../../../ui';
 
 /** The close button, followed by the round's progress. */
 export function RoundHeader({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View style={styles.header}>
+    <FixedBar style={styles.header}>
       <IconButton icon={X} label="Leave round" onPress={router.back} style={styles.closeButton} />
       {children}
-    </View>
+    </FixedBar>
   );
 }
 

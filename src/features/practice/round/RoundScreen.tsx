@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { PracticeItem, PracticeMode, RandomSource } from '../../../domain';
 import { useServices } from '../../../services';
-import { MAX_FIXED_BAR_FONT_SCALE, Text } from '../../../ui';
+import { Text } from '../../../ui';
 import { Question, RevealedAnswer } from '../questions/Question';
 import { RoundSummary } from '../summary/RoundSummary';
 import { useLeaveGuard } from '../useLeaveGuard';
@@ -53,12 +53,7 @@ export function RoundScreen({ title, mode, generateItems }: RoundScreenProps): R
         itemIndex={itemIndex}
         answeredItems={answeredItems}
       />
-      <Text
-        aria-hidden
-        variant="calloutStrong"
-        color="textSecondary"
-        maxFontSizeMultiplier={MAX_FIXED_BAR_FONT_SCALE}
-      >
+      <Text aria-hidden variant="calloutStrong" color="textSecondary">
         {itemIndex + 1}/{items.length}
       </Text>
     </RoundHeader>

@@ -16,6 +16,7 @@ import {
   Badge,
   Banner,
   Button,
+  FixedBar,
   Screen,
   ScreenHeader,
   SectionHeader,
@@ -78,10 +79,10 @@ export function RoundSummary({
       scrollable
       header={<ScreenHeader title={title} onClose={router.back} />}
       footer={
-        <View style={styles.actions}>
+        <FixedBar style={styles.actions}>
           <Button label="Done" variant="secondary" onPress={router.back} style={styles.action} />
           <Button label="Play again" onPress={onRestart} style={styles.action} />
-        </View>
+        </FixedBar>
       }
     >
       {saveFailed && (

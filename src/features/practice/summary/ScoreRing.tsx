@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { MAX_FIXED_BAR_FONT_SCALE, Text, useTheme } from '../../../ui';
+import { FixedBar, Text, useTheme } from '../../../ui';
 
 const SIZE_POINTS = 132;
 const STROKE_WIDTH_POINTS = 10;
@@ -26,7 +26,12 @@ interface ScoreRingProps {
 export function ScoreRing({ score, maxScore }: ScoreRingProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View accessible role="img" aria-label={`Score: ${score} of ${maxScore}`} style={styles.ring}>
+    <FixedBar
+      accessible
+      role="img"
+      aria-label={`Score: ${score} of ${maxScore}`}
+      style={styles.ring}
+    >
       <Svg aria-hidden width={SIZE_POINTS} height={SIZE_POINTS} style={StyleSheet.absoluteFill}>
         <Circle {...CIRCLE_PROPS} stroke={colors.border} />
         {score > 0 && (
@@ -40,14 +45,10 @@ export function ScoreRing({ score, maxScore }: ScoreRingProps): ReactElement {
         )}
       </Svg>
       <Text variant="display">{score}</Text>
-      <Text
-        variant="calloutStrong"
-        color="textSecondary"
-        maxFontSizeMultiplier={MAX_FIXED_BAR_FONT_SCALE}
-      >
+      <Text variant="calloutStrong" color="textSecondary">
         of {maxScore}
       </Text>
-    </View>
+    </FixedBar>
   );
 }
 
