@@ -2,7 +2,7 @@ import { Q, type Database } from '@nozbe/watermelondb';
 import type { ResultAsync } from 'neverthrow';
 import { z } from 'zod';
 
-import { PRACTICE_TOPICS, type PracticeTopic } from '../domain';
+import { PRACTICE_TOPICS, type PracticeTopic, type TopicResult } from '../domain';
 import { jsonColumnSchema } from './columnSchemas';
 import {
   observeTable,
@@ -16,11 +16,6 @@ import {
 import { TABLES } from './schema';
 
 const MAX_RESULTS_PER_TOPIC = 20;
-
-interface TopicResult {
-  readonly topic: PracticeTopic;
-  readonly correct: boolean;
-}
 
 export interface TopicHistory {
   readonly topic: PracticeTopic;

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import DatabaseX from 'lucide-react-native/icons/database-x';
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
@@ -21,7 +22,7 @@ export function CaseDraftBoundary({ caseId, children }: CaseDraftBoundaryProps):
   const draft = useCaseDraft(caseId);
   if (draft.status === 'ready') return children(draft);
   return (
-    <Screen header={<ScreenHeader title="Case" onBack={returnToCases} />}>
+    <Screen header={<ScreenHeader title="Case" onBack={() => router.back()} />}>
       <UnavailableCaseState caseId={caseId} draft={draft} />
     </Screen>
   );

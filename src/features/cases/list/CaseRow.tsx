@@ -27,7 +27,7 @@ export function getDisplayName({ name }: CaseSummary): string {
 function describeCase(summary: CaseSummary, todayMs: number): CaseDescription {
   if (!summary.isReadable) {
     return {
-      details: 'Its saved data is damaged',
+      details: 'Damaged data',
       badge: { label: 'Unreadable', tone: 'warning' },
     };
   }
@@ -65,37 +65,50 @@ export function CaseRow({
     isCurrent && design === 'unreadable' ? { ...listedSummary, isReadable: false } : listedSummary;
   const name = getDisplayName(summary);
   const { details, badge } = describeCase(summary, todayMs);
+  const label = `${name}, ${badge.label}, ${details}${hasFailedSave ? ', unsaved changes' : ''}`;
 
   return (
     <View style={styles.row}>
       <SwipeToDelete gestureId={`swipe-${summary.id}`} onDelete={() => confirmDeletion(summary)}>
-        <PressableCard
-          aria-label={`${name}, ${badge.label}, ${details}${hasFailedSave ? ', unsaved changes' : ''}`}
-          onPress={() => openDesigner(summary.id)}
-          onLongPress={() => onOpenMenu(summary)}
-          style={styles.card}
-        >
-          <CaseThumbnail design={design} isCurrent={isCurrent} isReadable={summary.isReadable} />
-          <View style={styles.texts}>
-            <Text variant="bodyStrong" align="left" numberOfLines={2} style={styles.name}>
-              {name}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {details}
-            </Text>
-            <View style={styles.badges}>
-              <Badge {...badge} />
-              {hasFailedSave && <Badge label="Unsaved changes" tone="error" icon={CircleAlert} />}
-            </View>
-          </View>
-        </PressableCard>
-        <IconButton
-          icon={EllipsisVertical}
-          label={`Options for ${name}`}
-          color="textSecondary"
-          onPress={() => onOpenMenu(summary)}
-          style={styles.menuButton}
-        />
+        {(isSwiping) => (
+          <>
+            <PressableCard
+              aria-label={label}
+              disabled={isSwiping}
+              dimWhenDisabled={false}
+              onPress={() => openDesigner(summary.id)}
+              onLongPress={() => onOpenMenu(summary)}
+              style={styles.card}
+            >
+              <CaseThumbnail
+                design={design}
+                isCurrent={isCurrent}
+                isReadable={summary.isReadable}
+              />
+              <View style={styles.texts}>
+                <Text variant="bodyStrong" align="left" numberOfLines={2} style={styles.name}>
+                  {name}
+                </Text>
+                <Text variant="caption" color="textSecondary">
+                  {details}
+                </Text>
+                <View style={styles.badges}>
+                  <Badge {...badge} />
+                  {hasFailedSave && (
+                    <Badge label="Unsaved changes" tone="error" icon={CircleAlert} />
+                  )}
+                </View>
+              </View>
+            </PressableCard>
+            <IconButton
+              icon={EllipsisVertical}
+              label={`Options for ${name}`}
+              color="textSecondary"
+              onPress={() => onOpenMenu(summary)}
+              style={styles.menuButton}
+            />
+          </>
+        )}
       </SwipeToDelete>
     </View>
   );

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -15,26 +15,33 @@ const PROJECTION_SECONDS = 0.05;
 interface SwipeToDeleteProps {
   readonly gestureId: string;
   readonly onDelete: () => void;
-  readonly children: ReactNode;
+  /** `isSwiping` is true until the row has slid back, and the row must ignore presses meanwhile. */
+  readonly children: (isSwiping: boolean) => ReactNode;
 }
 
 /** Always slides back on release, so a recycled list cell never inherits an open row. */
 export function SwipeToDelete({ gestureId, onDelete, children }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
+  const [isSwiping, setIsSwiping] = useState(false);
   const offsetX = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
-  // At rest, the backdrop would show through the anti-aliased corners of the card.
-  const backdropStyle = useAnimatedStyle(() => ({ opacity: offsetX.get() < 0 ? 1 : 0 }));
 
   const panGesture = Gesture.Pan()
     .withTestId(gestureId)
     .activeOffsetX(-ACTIVATION_DISTANCE_POINTS)
     .failOffsetY([-ACTIVATION_DISTANCE_POINTS, ACTIVATION_DISTANCE_POINTS])
+    .onStart(() => {
+      scheduleOnRN(setIsSwiping, true);
+    })
     .onUpdate(({ translationX }) => {
       offsetX.set(Math.min(translationX, 0));
     })
     .onEnd(({ translationX, velocityX }, isReleased) => {
-      offsetX.set(withTiming(0));
+      offsetX.set(
+        withTiming(0, undefined, (isFinished) => {
+          if (isFinished) scheduleOnRN(setIsSwiping, false);
+        }),
+      );
       const projectedX = translationX + velocityX * PROJECTION_SECONDS;
       if (isReleased && projectedX < -DELETE_DISTANCE_POINTS) scheduleOnRN(onDelete);
     });
@@ -42,18 +49,17 @@ export function SwipeToDelete({ gestureId, onDelete, children }: SwipeToDeletePr
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">
       <View collapsable={false}>
-        <Animated.View
-          aria-hidden
-          style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}
-        >
-          <View style={styles.label}>
-            <Icon icon={Trash} color="onError" size="large" />
-            <Text variant="captionStrong" color="onError">
-              Delete
-            </Text>
+        {isSwiping && (
+          <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
+            <View style={styles.label}>
+              <Icon icon={Trash} color="onError" size="large" />
+              <Text variant="captionStrong" color="onError">
+                Delete
+              </Text>
+            </View>
           </View>
-        </Animated.View>
-        <Animated.View style={[styles.content, slideStyle]}>{children}</Animated.View>
+        )}
+        <Animated.View style={[styles.content, slideStyle]}>{children(isSwiping)}</Animated.View>
       </View>
     </GestureDetector>
   );
