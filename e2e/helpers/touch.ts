@@ -2,6 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 
 const LONG_PRESS_DURATION_MS = 800;
 const SWIPE_STEP_COUNT = 12;
+/** A release in motion starts a fling, and Chromium drops the click of the tap that ends a fling. */
+const SWIPE_RELEASE_DELAY_MS = 150;
 
 /** A position or an offset in CSS pixels of the viewport. */
 export interface Point {
@@ -53,6 +55,7 @@ export async function tapCenter(locator: Locator): Promise<void> {
 export async function swipeElement(locator: Locator, offset: Point): Promise<void> {
   const touch = await startTouch(locator.page(), await getCenterPoint(locator));
   await touch.moveBy(offset);
+  await locator.page().waitForTimeout(SWIPE_RELEASE_DELAY_MS);
   await touch.release();
 }
 

@@ -2,6 +2,7 @@
 export * from './renderApp';
 
 export * from './chartGestures';
+export * from './caseList';
 export { allowConsoleError } from './consoleErrors';
 export * from './databaseFaults';
 export * from './deviceEvents';

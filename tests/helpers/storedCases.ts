@@ -1,7 +1,10 @@
+import { range } from 'es-toolkit/math';
 import type { ResultAsync } from 'neverthrow';
 
 import { createDesign, type DentalCase } from '../../src/domain';
 import { insertCase, listCaseSummaries, loadCase, type Database } from '../../src/storage';
+import { encodeCase } from '../../src/storage/caseRows';
+import { replaceRows } from '../../src/storage/rows';
 
 type NewCase = Pick<DentalCase, 'name' | 'design' | 'createdAt'>;
 
@@ -14,10 +17,22 @@ export function buildCase(overrides: Partial<NewCase> = {}): NewCase {
   return { name: 'Seminar', design: createDesign('mandibular'), createdAt: 1000, ...overrides };
 }
 
-/** Returns "Case 1" to "Case <caseCount>", oldest first. */
-export function buildNumberedCases(caseCount: number): NewCase[] {
-  return Array.from({ length: caseCount }, (_, index) =>
-    buildCase({ name: `Case ${index + 1}`, createdAt: index }),
+/** Stores "Case 1" to "Case <caseCount>", oldest first, with one transaction for speed. */
+export function storeNumberedCases(database: Database, caseCount: number): Promise<void> {
+  const caseRows = range(1, caseCount + 1).map((caseNumber) =>
+    encodeCase({
+      ...buildCase({ name: `Case ${caseNumber}` }),
+      id: `case${caseNumber}`,
+      updatedAt: caseNumber,
+    }),
+  );
+  return database.write(() =>
+    unwrapResult(
+      replaceRows(database, [
+        { table: 'cases', where: [], newRows: caseRows.map((rows) => rows.caseRow) },
+        { table: 'tooth_states', where: [], newRows: caseRows.flatMap((rows) => rows.toothRows) },
+      ]),
+    ),
   );
 }
 
