@@ -35,8 +35,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
   const hasFooter = Boolean(footer);
-  const bottomInset = hasTabBar ? 0 : Math.max(insets.bottom, spacing.lg);
-  const contentBottomInset = hasFooter ? 0 : bottomInset;
+  const bottomInset = hasTabBar ? spacing.md : Math.max(insets.bottom, spacing.lg);
+  const contentBottomInset = hasFooter || hasTabBar ? 0 : bottomInset;
 
   return (
     <View

@@ -5,7 +5,13 @@ import { useState, type ReactElement } from 'react';
 import { createDesign, getTooth, updateTeeth } from '../../src/domain';
 import { useCaseDraft } from '../../src/features/cases';
 import { Button, LoadingState, SwitchRow } from '../../src/ui';
-import { advanceTime, allowConsoleError, renderApp, type RenderedApp } from '../helpers';
+import {
+  advanceTime,
+  allowConsoleError,
+  createTestServices,
+  renderApp,
+  type RenderedApp,
+} from '../helpers';
 import { fillDisk } from '../helpers/databaseFaults';
 
 function ThrowingEditor(): ReactElement {
@@ -63,6 +69,19 @@ describe('render error', () => {
     await pressButton('Go to Cases');
 
     expect(app.getPathname()).toBe('/');
+  });
+
+  it('offers Restart when a root provider throws', async () => {
+    allowConsoleError(/Injected render error/);
+    const services = Object.defineProperty(createTestServices(), 'clock', {
+      get() {
+        throw new Error('Injected render error');
+      },
+    });
+
+    await renderApp({ services });
+
+    expect(screen.getByRole('button', { name: 'Restart' })).toBeOnTheScreen();
   });
 
   it('keeps a draft that could not be saved', async () => {

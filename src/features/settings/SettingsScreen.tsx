@@ -18,16 +18,22 @@ export function SettingsScreen(): ReactElement {
     void saveSettings({ notation });
   }
 
+  const saveFailureBanner = hasSaveFailed && (
+    <Banner
+      message="Your settings could not be saved. Storage may be low."
+      action={{ label: 'Retry', onPress: () => saveSettings() }}
+    />
+  );
+
   return (
-    <Screen scrollable hasTabBar header={<LargeTitleHeader title="Settings" />}>
+    <Screen
+      scrollable
+      hasTabBar
+      header={<LargeTitleHeader title="Settings" />}
+      footer={saveFailureBanner}
+    >
       <SectionHeader title="Tooth notation" />
       <NotationPicker value={settings.notation} onChange={handleNotationChange} />
-      {hasSaveFailed && (
-        <Banner
-          message="Your settings could not be saved. Storage may be low."
-          action={{ label: 'Retry', onPress: () => saveSettings() }}
-        />
-      )}
       <SectionHeader title="Your data" />
       <DataActions />
       <ListGroup>

@@ -37,7 +37,7 @@ export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
         icon={TriangleAlert}
         tone="warning"
         title="Something went wrong"
-        message="This screen could not be shown. Your cases and your latest changes to them are kept."
+        message="This screen could not be shown. Your cases and latest edits are safe."
         action={{ label: 'Retry', onPress: retry }}
         secondaryAction={isCasesTab ? undefined : OPEN_CASES_ACTION}
       />

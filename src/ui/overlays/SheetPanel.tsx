@@ -59,6 +59,8 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomInsetStyle = { paddingBottom: Math.max(insets.bottom, spacing.lg) };
+  const hasFooter = Boolean(footer);
   // The window height keeps the panel off screen until its own height is measured.
   const panelHeight = useSharedValue(useWindowDimensions().height);
   const slideStyle = useAnimatedStyle(() => ({
@@ -91,15 +93,7 @@ export function SheetPanel({
     <Animated.View
       onLayout={handleLayout}
       onAccessibilityEscape={onClose}
-      style={[
-        styles.panel,
-        {
-          maxHeight,
-          marginTop: insets.top + spacing.lg,
-          paddingBottom: Math.max(insets.bottom, spacing.lg),
-        },
-        slideStyle,
-      ]}
+      style={[styles.panel, { maxHeight, marginTop: insets.top + spacing.lg }, slideStyle]}
     >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.header}>
@@ -125,11 +119,11 @@ export function SheetPanel({
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, !hasFooter && bottomInsetStyle]}
       >
         {children}
       </ScrollView>
-      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      {hasFooter && <View style={[styles.footer, bottomInsetStyle]}>{footer}</View>}
     </Animated.View>
   );
 }
