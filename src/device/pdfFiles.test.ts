@@ -11,7 +11,7 @@ describe('createPdfFileName', () => {
     ['🦷', '🦷.pdf'],
     ['../a/b:c', 'a b c.pdf'],
     ['<b>A & B</b>', 'b A & B b.pdf'],
-    ['Exam [1]^', 'Exam 1.pdf'],
+    ['Exam [1]', 'Exam 1.pdf'],
     ['a\u0000\nb\ud83e', 'a b.pdf'],
     ['...', 'RPD design.pdf'],
   ])('converts %j to %j', (caseName, expected) => {

@@ -7,10 +7,10 @@ const DEFAULT_BASE_NAME = 'RPD design';
 const MAX_BASE_NAME_CODE_POINTS = 60;
 
 /**
- * Control characters, unpaired surrogates, the characters that file systems reserve, and `[]^`,
+ * Control characters, unpaired surrogates, the characters that file systems reserve, and brackets,
  * which expo-file-system leaves unescaped although Android's `java.net.URI` rejects them.
  */
-const INVALID_CHARACTERS = /[\p{Cc}\p{Cs}/\\:*?"<>|[\]^]/gu;
+const INVALID_CHARACTERS = /[\p{Cc}\p{Cs}/\\:*?"<>|[\]]/gu;
 
 /** A leading dot hides a file, and Windows rejects a trailing dot or space. */
 const OUTER_DOTS_AND_SPACES = /^[. ]+|[. ]+$/g;
