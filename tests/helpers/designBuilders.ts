@@ -13,6 +13,7 @@ import {
   type ClinicalCondition,
   type ComponentOfType,
   type ComponentType,
+  type Dentition,
   type Design,
   type DesignEdit,
   type GaugeDepth,
@@ -64,6 +65,11 @@ export function buildDentition(options: DentitionOptions) {
     dentition = setClinicalCondition(dentition, condition, true);
   }
   return dentition;
+}
+
+export function mirrorDentition(dentition: Dentition): Dentition {
+  const teeth = dentition.teeth.map((tooth) => ({ ...tooth, position: 17 - tooth.position }));
+  return { ...dentition, teeth: teeth.reverse() };
 }
 
 /** Throws if an edit is refused. */

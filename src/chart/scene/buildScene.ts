@@ -31,7 +31,7 @@ export interface SceneOptions {
   /** Writes the depth in millimetres beside each tooth that has an undercut. */
   readonly showUndercutDepths?: boolean;
   readonly highlights?: readonly ToothHighlight[];
-  /** Merges the teeth into three paths at most. */
+  /** Merges the teeth into three paths at most, and omits fine detail. */
   readonly isThumbnail?: boolean;
 }
 
@@ -74,6 +74,7 @@ export function buildScene(
   const { notation, highlights = [] } = options;
   const analysis = analyzeArch(dentition);
   const parts = buildFrameworkParts(analysis, components);
+  const undercutZones = options.showUndercuts ? drawUndercutZones(dentition) : [];
   return {
     arch,
     viewBox: notation ? LABELLED_VIEW_BOXES[arch] : UNLABELLED_VIEW_BOXES[arch],
@@ -82,12 +83,12 @@ export function buildScene(
       ...(options.isThumbnail
         ? drawThumbnailTeeth(dentition, components)
         : [drawGingivalMargins(dentition), ...drawTeeth(dentition, components)]),
-      options.showUndercuts ? drawUndercutZones(dentition) : [],
+      undercutZones,
       ...(notation ? drawLabels(dentition, notation, highlights) : []),
     ],
     framework: [
       drawFrameworkBody(parts),
-      options.showUndercuts && parts.length > 0 ? drawUndercutTint(dentition) : [],
+      parts.length > 0 ? drawUndercutTint(undercutZones) : [],
       drawFrameworkDetails(parts, options.isThumbnail),
     ],
     annotations: [

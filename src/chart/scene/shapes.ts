@@ -57,6 +57,7 @@ export function resolvePaint(paint: Paint | undefined, palette: Palette, idPrefi
 
 /** Draws `paths` as one element, or as none when there are no paths. */
 export function mergePaths(paths: readonly string[], style: Omit<PathShape, 'path'>): PathShape[] {
-  const path = paths.join('');
+  // Unlike `join`, concatenation lets the engine defer copying the text.
+  const path = paths.reduce((merged, next) => merged + next, '');
   return path === '' ? [] : [{ path, ...style }];
 }

@@ -33,6 +33,8 @@ interface ClaspCourse {
   readonly hasMeshwork: boolean;
 }
 
+/** The arms overlap their minor connector and each other. */
+const ATTACHED_START_DEGREES = -10;
 /** Without its minor connector a clasp has no shoulders, so its arms start this far round. */
 const DETACHED_START_DEGREES = 56;
 const TIP_RADIUS_MM = 0.62;
@@ -94,7 +96,7 @@ const getClaspGeometry = memoizeByArguments(
     createClaspGeometry(claspType, {
       track: { arch, position, half: originHalf, face: tipFace },
       tipHalf,
-      startDegrees: isDetached ? DETACHED_START_DEGREES : 0,
+      startDegrees: isDetached ? DETACHED_START_DEGREES : ATTACHED_START_DEGREES,
       hasMeshwork,
     }),
 );

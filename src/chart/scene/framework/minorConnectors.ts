@@ -5,6 +5,7 @@ import {
   getFacingHalf,
   getRestPoint,
   getToothFrame,
+  isMolar,
   TOOTH_HALVES,
   type Arch,
   type Attachment,
@@ -25,7 +26,7 @@ export const STRUT_WIDTH_MM = 1.7;
 const STRUT_LENGTH_MM = 1.2;
 
 /** Lingual of the contact point, where a strut passes under the rest. */
-const STRUT_START_OFFSET_MM = -0.95;
+const STRUT_START_OFFSET_MM = -0.75;
 
 /** How far a proximal plate extends into the saddle: up to the first holes of the meshwork. */
 const PLATE_REACH_MM = 1.35;
@@ -113,11 +114,15 @@ const getCingulumStrut = memoizeByArguments(
   },
 );
 
-/** A cingulum strut merges with a saddle or strut beside it, since a gap would be a mere slit. */
+/**
+ * Returns the halves on which a lingual strut merges with the saddle or strut beside it. Only a molar
+ * is wide enough to leave more than a slit between them.
+ */
 export function listJoinedHalves(
   { analysis, attachments }: FrameworkContext,
   position: number,
 ): ToothHalf[] {
+  if (isMolar(position)) return [];
   const { spanFacingHalves } = getAbutment(analysis, position);
   return TOOTH_HALVES.filter((half) => {
     const neighborPosition = findNeighborPosition(position, half);

@@ -6,11 +6,10 @@ import {
   type RestSurface,
 } from '../../../domain';
 import type { CrownPoint } from '../anatomy/crownTemplates';
-import { formatOutline } from '../geometry/outlines';
 import { formatPolyline } from '../geometry/paths';
 import { memoizeByArguments } from '../memoizeByArguments';
 import type { FrameworkContext } from './context';
-import type { FrameworkPart, PartGeometry } from './parts';
+import { formatCasting, type FrameworkPart, type PartGeometry } from './parts';
 
 /** A spoon: widest at the marginal ridge, with its apex in the fossa. */
 // prettier-ignore
@@ -43,7 +42,7 @@ const getRestGeometry = memoizeByArguments(
     return {
       outlines: [outline],
       anchor: getRestPoint(arch, position, surface),
-      paths: { rest: formatOutline(outline) },
+      paths: { rest: formatCasting([outline]) },
     };
   },
 );

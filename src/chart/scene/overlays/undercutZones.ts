@@ -15,7 +15,7 @@ import { formatOutline } from '../geometry/outlines';
 import { formatPolyline } from '../geometry/paths';
 import { divideRange, interpolateNumber } from '../geometry/points';
 import { memoizeByArguments } from '../memoizeByArguments';
-import { mergePaths, type Shape } from '../shapes';
+import { mergePaths, type PathShape, type Shape } from '../shapes';
 import { drawCenteredText } from './labels';
 
 interface Undercut {
@@ -29,6 +29,7 @@ const ZONE_END_DEGREES = 94;
 /** The crescent is wider than a clasp arm, so that it shows on both sides of one. */
 const ZONE_INSET_MM = 1.75;
 const ZONE_OUTSET_MM = 1.6;
+const TINT_OPACITY = 0.65;
 const HATCH_FRACTIONS = divideRange(0.2, 0.8, 4);
 
 const DEPTH_LABEL_DISTANCE_MM = 3.8;
@@ -37,11 +38,12 @@ const DEPTH_BADGE_HALF_LENGTH_MM = 1.6;
 const DEPTH_BADGE_HEIGHT_MM = 3.2;
 
 function listUndercuts(dentition: Dentition): Undercut[] {
-  return dentition.teeth.flatMap(({ position, missing, undercutLocation, undercutDepth }) =>
-    missing || undercutLocation === 'none' || !isToothCounted(dentition, position)
-      ? []
-      : { position, zone: undercutLocation, depth: undercutDepth },
-  );
+  const undercuts: Undercut[] = [];
+  for (const { position, missing, undercutLocation, undercutDepth } of dentition.teeth) {
+    if (missing || undercutLocation === 'none' || !isToothCounted(dentition, position)) continue;
+    undercuts.push({ position, zone: undercutLocation, depth: undercutDepth });
+  }
+  return undercuts;
 }
 
 const getZonePaths = memoizeByArguments((arch: Arch, position: number, zone: UndercutZone) => {
@@ -71,7 +73,7 @@ const getZonePaths = memoizeByArguments((arch: Arch, position: number, zone: Und
 });
 
 /** Hatching keeps the zones distinct from metal in a greyscale print. */
-export function drawUndercutZones(dentition: Dentition): Shape[] {
+export function drawUndercutZones(dentition: Dentition): PathShape[] {
   const zones = listUndercuts(dentition).map(({ position, zone }) =>
     getZonePaths(dentition.arch, position, zone),
   );
@@ -82,19 +84,14 @@ export function drawUndercutZones(dentition: Dentition): Shape[] {
     ),
     ...mergePaths(
       zones.map((zone) => zone.hatching),
-      { stroke: 'enamel', strokeWidth: 0.16, strokeOpacity: 0.7 },
+      { stroke: 'enamel', strokeWidth: 0.16, strokeOpacity: 0.55 },
     ),
   ];
 }
 
-/** Lets the zones show through a plate or a connector that covers them. */
-export function drawUndercutTint(dentition: Dentition): Shape[] {
-  return mergePaths(
-    listUndercuts(dentition).map(
-      ({ position, zone }) => getZonePaths(dentition.arch, position, zone).area,
-    ),
-    { fill: 'undercutZone', fillOpacity: 0.6 },
-  );
+/** Returns a translucent copy of `zones`, which shows them through a plate or a connector. */
+export function drawUndercutTint(zones: readonly PathShape[]): PathShape[] {
+  return zones.map((shape) => ({ fillOpacity: TINT_OPACITY, ...shape }));
 }
 
 export function drawUndercutDepths(dentition: Dentition): Shape[] {

@@ -1,7 +1,8 @@
 import { uniqBy } from 'es-toolkit/array';
-import { clamp } from 'es-toolkit/math';
+import { clamp, round } from 'es-toolkit/math';
 
 import {
+  filterComponents,
   getAbutment,
   getArchPoint,
   getFacingHalf,
@@ -121,8 +122,13 @@ function createSpanJunction(
 ): Junction {
   const { arch } = context;
   const { start, end } = getSaddleRange(context, saddlePositions);
+  // Partial meshwork may lie anywhere on the saddle, so the connector then runs its whole length.
+  const hasPartialMeshwork = filterComponents(context.components, 'meshwork').some(
+    ({ toothPositions }) =>
+      saddlePositions.includes(toothPositions[0]) && toothPositions.length < saddlePositions.length,
+  );
   const inset =
-    arch === 'mandibular'
+    arch === 'mandibular' && !hasPartialMeshwork
       ? clamp(end - start - MIN_SADDLE_JUNCTION_MM, 0, MAX_FREE_END_INSET_MM)
       : 0;
   return getSaddleJunction(
@@ -144,7 +150,7 @@ export function listJunctions(
     .flatMap((attachment) => listStrutJunctions(context, attachment))
     .filter((strut) => !plates.some((plate) => strut.start < plate.end && plate.start < strut.end));
   // The two surfaces of an embrasure share one strut.
-  const uniqueStruts = uniqBy(struts, (strut) => strut.start.toFixed(3));
+  const uniqueStruts = uniqBy(struts, (strut) => round(strut.start, 3));
   return [...saddles, ...plates, ...uniqueStruts].sort(
     (first, second) => first.start - second.start,
   );

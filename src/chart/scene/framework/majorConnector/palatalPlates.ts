@@ -36,7 +36,7 @@ interface OpeningEdge {
 
 const ANTERIOR_OPENING_EDGE: OpeningEdge = {
   y: 16.5,
-  halfWidth: 7.2,
+  halfWidth: 6.6,
   saddleHalfWidth: 10.5,
   saddleArcLengths: [24, 35],
 };

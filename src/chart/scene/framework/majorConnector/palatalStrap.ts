@@ -36,7 +36,7 @@ const WINDOW_RECESS_MM = 3.5;
 /** Each edge curves in by this share of the width that the strap has to spare at the midline. */
 const WAIST_FRACTION = 0.4;
 
-const MAX_WAIST_PER_LENGTH = 0.24;
+const MAX_WAIST_PER_LENGTH = 0.18;
 /** A shoulder moves this share of the way to the waist's level, which smooths an oblique edge. */
 const SHOULDER_LEVELLING_FRACTION = 0.4;
 const ANCHOR_INSET_MM = 2.5;
