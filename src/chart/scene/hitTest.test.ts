@@ -58,6 +58,13 @@ it.each([
   expect(hitTestCrown(fdiNumber, distal, buccal).component?.type).toBe(expectedType);
 });
 
+it.each([
+  [-0.6, -0.3, 'mesial'],
+  [-0.3, -0.6, 'lingual'],
+])('reports the surface nearest to crown point (%d, %d) as %s', (distal, buccal, expected) => {
+  expect(hitTestCrown(43, distal, buccal).surface).toBe(expected);
+});
+
 it('finds no component on a bare tooth', () => {
   expect(hitTestCrown(31, 0, 0).component).toBeNull();
 });

@@ -20,6 +20,8 @@ export interface ChartHit {
   readonly position: number;
   readonly half: ToothHalf;
   readonly face: ToothFace;
+  /** `half` or `face`, whichever side of the crown is nearer. */
+  readonly surface: ToothHalf | ToothFace;
   readonly component: Component | null;
   /** True on the palate or the floor of the mouth, away from every tooth. */
   readonly isArchCenter: boolean;
@@ -83,11 +85,15 @@ function findComponent(parts: readonly FrameworkPart[], point: Point): Component
 export function hitTestScene({ arch, parts }: Scene, point: Point): ChartHit {
   const position = findNearestPosition(arch, point);
   const { distal, buccal } = getCrownOffsets(arch, position, point);
+  const { width, depth } = getToothFrame(arch, position);
+  const half = distal > 0 ? 'distal' : 'mesial';
+  const face = buccal < 0 ? 'lingual' : 'buccal';
   return {
     position,
-    half: distal > 0 ? 'distal' : 'mesial',
-    face: buccal < 0 ? 'lingual' : 'buccal',
+    half,
+    face,
+    surface: Math.abs(distal) / width > Math.abs(buccal) / depth ? half : face,
     component: findComponent(parts, point),
-    isArchCenter: -buccal > getToothFrame(arch, position).depth / 2 + ARCH_CENTER_DISTANCE_MM,
+    isArchCenter: -buccal > depth / 2 + ARCH_CENTER_DISTANCE_MM,
   };
 }
