@@ -6,6 +6,8 @@ export * from './caseList';
 export { allowConsoleError } from './consoleErrors';
 export * from './databaseFaults';
 export * from './deviceEvents';
+export * from './practiceActions';
+export * from './practiceAnswers';
 export * from './seededRandom';
 export * from './storedCases';
 export * from './testDatabase';
