@@ -35,6 +35,8 @@ export const lightPalette = {
   enamel: '#FFFFFD',
   enamelEdge: '#EFE5D0',
   toothOutline: '#B9A98C',
+  toothRoot: '#F0E0B8',
+  bone: '#F7F1E6',
   missingToothOutline: '#A8625F',
   /** Marks on crowns, which are light in both themes. */
   chartMarker: '#0B8790',
@@ -87,6 +89,8 @@ export const darkPalette: Palette = {
   enamel: '#F6F1E6',
   enamelEdge: '#D6C9AF',
   toothOutline: '#8F8064',
+  toothRoot: '#CDBB92',
+  bone: '#3B3833',
   missingToothOutline: '#D6A3A3',
   chartMarker: '#14A89C',
   undercutZone: '#9A72F2',
