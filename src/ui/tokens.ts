@@ -35,8 +35,8 @@ export const lightPalette = {
   enamel: '#FFFFFD',
   enamelEdge: '#EFE5D0',
   toothOutline: '#B9A98C',
-  toothRoot: '#F0E0B8',
-  bone: '#F7F1E6',
+  toothRoot: '#EEDAAB',
+  bone: '#F5ECDC',
   missingToothOutline: '#A8625F',
   /** Marks on crowns, which are light in both themes. */
   chartMarker: '#0B8790',

@@ -1,0 +1,1 @@
+export { GuideClaspScreen as default } from '../../../features/guide';

@@ -1,0 +1,1 @@
+export { GuideConnectorScreen as default } from '../../../features/guide';

@@ -1,0 +1,1 @@
+export { GuideRestScreen as default } from '../../../features/guide';

@@ -1,0 +1,1 @@
+export { GuideRuleScreen as default } from '../../../features/guide';

@@ -1,0 +1,8 @@
+export { GuideIndexScreen } from './GuideIndexScreen';
+export {
+  GuideClaspScreen,
+  GuideConnectorScreen,
+  GuideRestScreen,
+  GuideRuleScreen,
+  GuideTopicScreen,
+} from './routeScreens';

@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CLASP_SELECTION_TABLE, formatComponentTitle } from '../../../domain';
+import { SectionHeader, SegmentedChoice, spacing, Text } from '../../../ui';
+import { useNotation } from '../../settings';
+import { CLASP_CHOICE_NOTES } from '../content/notes';
+import { buildExample } from '../examples/buildExample';
+import { SITUATION_EXAMPLES, type ClaspSituation } from '../examples/componentExamples';
+import {
+  getShownComponent,
+  listAcceptedAlternatives,
+  listSituations,
+  type ClaspedRole,
+} from '../examples/shownComponents';
+import { DrawingFrame, ExampleChart } from '../parts/Drawing';
+import { Figure } from '../parts/Figure';
+import { Introduction, NoteList } from '../parts/Notes';
+import { ClaspLinks } from '../parts/PageLinks';
+
+const CLOSE_UP_WIDTH_POINTS = 104;
+
+const ROLE_OPTIONS = [
+  { value: 'terminal', label: 'Free end' },
+  { value: 'bounded', label: 'Bounded space' },
+] as const;
+
+function SituationFigure({ situationKey }: { situationKey: ClaspSituation }): ReactElement {
+  const notation = useNotation();
+  const { situation, claspType, reason } = CLASP_SELECTION_TABLE[situationKey];
+  const example = buildExample(SITUATION_EXAMPLES[situationKey]);
+  const clasp = getShownComponent(example, 'clasp');
+  const alternatives = listAcceptedAlternatives(example, clasp, notation);
+  return (
+    <Figure>
+      <View style={styles.summary}>
+        <DrawingFrame style={styles.closeUp}>
+          <ExampleChart
+            example={example}
+            label={formatComponentTitle(example.dentition.arch, clasp, notation)}
+            showUndercuts
+          />
+        </DrawingFrame>
+        <View style={styles.choice}>
+          <Text role="heading" variant="calloutStrong">
+            {situation}
+          </Text>
+          <ClaspLinks claspTypes={[claspType]} />
+        </View>
+      </View>
+      <Text variant="callout" color="textSecondary">
+        {reason}
+      </Text>
+      {alternatives.length > 0 && (
+        <Text variant="callout" color="textSecondary">
+          <Text variant="calloutStrong">Also accepted:</Text> {alternatives.join(', ')}
+        </Text>
+      )}
+    </Figure>
+  );
+}
+
+export function ClaspChoicePage(): ReactElement {
+  const [role, setRole] = useState<ClaspedRole>('terminal');
+  return (
+    <>
+      <Introduction>Survey the tooth, then ask four questions in this order.</Introduction>
+      <NoteList notes={CLASP_CHOICE_NOTES} />
+      <SectionHeader title="The first choice for each situation" />
+      <SegmentedChoice
+        label="Space beside the abutment"
+        options={ROLE_OPTIONS}
+        value={role}
+        onChange={setRole}
+      />
+      {listSituations(role).map((situationKey) => (
+        <SituationFigure key={situationKey} situationKey={situationKey} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  closeUp: { width: CLOSE_UP_WIDTH_POINTS },
+  choice: { flex: 1, gap: spacing.sm },
+});
