@@ -1,7 +1,7 @@
 import { formatToothList, formatToothRange, type Notation } from '../dentition/notation';
 import type { Arch } from '../dentition/teeth';
 import { CLASP_TABLE } from './claspTable';
-import type { Component, ComponentType, MinorConnectorType } from './components';
+import type { Component, ComponentSource, ComponentType, MinorConnectorType } from './components';
 import { MAJOR_CONNECTOR_TABLE } from './majorConnectorTable';
 import { REST_TABLE } from './restTable';
 
@@ -12,6 +12,11 @@ export const COMPONENT_TYPE_LABELS: Record<ComponentType, string> = {
   clasp: 'Clasp',
   indirectRetainer: 'Indirect retainer',
   meshwork: 'Meshwork',
+};
+
+export const COMPONENT_SOURCE_LABELS: Record<ComponentSource, string> = {
+  auto: 'Generated',
+  manual: 'Placed by hand',
 };
 
 export const MINOR_CONNECTOR_LABELS: Record<MinorConnectorType, string> = {

@@ -16,7 +16,7 @@ import { formatCheckSummary } from './check/checkSummary';
 import { useEditorMetrics } from './editor/useEditorMetrics';
 
 /** Fits a two-digit badge, so that the buttons keep their widths as the count changes. */
-const CHECK_BUTTON_WIDTH_POINTS = 96;
+const CHECK_BUTTON_WIDTH_POINTS = 92;
 
 /** Primitive values, so that an edit that leaves them unchanged does not re-render the buttons. */
 interface CheckStatus {
@@ -50,7 +50,8 @@ export const DesignerActions = memo(function DesignerActions({
   onGenerate,
   onCheck,
 }: DesignerActionsProps): ReactElement {
-  const { density, isNarrow, textScale } = useEditorMetrics();
+  const { density, widthClass, textScale } = useEditorMetrics();
+  const isNarrow = widthClass === 'narrow';
   const buttonStyle = [styles.button, density !== 'regular' && styles.shortButton];
   const badgeLabel = findingCount === 0 ? '✓' : String(findingCount);
 
@@ -59,13 +60,13 @@ export const DesignerActions = memo(function DesignerActions({
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isNarrow && styles.narrowRow]}>
       <Button
         label={isNarrow && textScale > 1 ? 'Auto' : 'Auto framework'}
         aria-label="Auto framework"
         disabled={!canGenerate}
         onPress={onGenerate}
-        style={[buttonStyle, styles.generateButton]}
+        style={[buttonStyle, styles.paddedButton]}
       />
       <Button
         label="Check"
@@ -82,7 +83,7 @@ export const DesignerActions = memo(function DesignerActions({
           label="Export"
           variant="secondary"
           onPress={openExport}
-          style={[buttonStyle, styles.exportButton]}
+          style={[buttonStyle, styles.paddedButton]}
         />
       )}
     </View>
@@ -91,9 +92,9 @@ export const DesignerActions = memo(function DesignerActions({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
+  narrowRow: { gap: spacing.xs },
   // Without vertical padding, the badge cannot make the row taller and so resize the chart.
   button: { flexGrow: 1, paddingHorizontal: 0, paddingVertical: 0 },
   shortButton: { minHeight: MIN_TOUCH_TARGET_POINTS },
-  generateButton: { flexGrow: 2 },
-  exportButton: { paddingHorizontal: spacing.sm },
+  paddedButton: { paddingHorizontal: spacing.xs },
 });

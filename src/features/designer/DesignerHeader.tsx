@@ -5,6 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { ARCH_LABELS, type Arch } from '../../domain';
 import { IconButton, ScreenHeader } from '../../ui';
 import type { SaveStatus } from '../cases';
+import { useEditorMetrics } from './editor/useEditorMetrics';
 import { HistoryButtons, type HistoryButtonsProps } from './HistoryButtons';
 
 const SAVE_STATUS_LABELS: Record<SaveStatus, string> = {
@@ -27,10 +28,12 @@ export const DesignerHeader = memo(function DesignerHeader({
   onOpenOptions,
   ...historyProps
 }: DesignerHeaderProps): ReactElement {
+  const isNarrow = useEditorMetrics().widthClass === 'narrow';
+  const statusLabel = SAVE_STATUS_LABELS[saveStatus];
   return (
     <ScreenHeader
       title={name}
-      subtitle={`${ARCH_LABELS[arch]} · ${SAVE_STATUS_LABELS[saveStatus]}`}
+      subtitle={isNarrow ? statusLabel : `${ARCH_LABELS[arch]} · ${statusLabel}`}
       onBack={router.back}
       actions={
         <>

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { MIN_TOUCH_TARGET_POINTS, useStableCallback } from '../../ui';
-import { CaseDraftBoundary, SaveFailureBanner, type CaseDraft } from '../cases';
+import { useStableCallback } from '../../ui';
+import { CaseDraftBoundary, type CaseDraft } from '../cases';
 import { CaseModals, type CaseModal } from './CaseModals';
 import { CheckSheet } from './check/CheckSheet';
 import { useFindings } from './check/useFindings';
@@ -15,9 +15,9 @@ import { createChartInput } from './editor/chartInput';
 import { EditorLayout } from './editor/EditorLayout';
 import { COMPONENT_TOOLS, type Tool } from './editor/tools';
 import { useEditor } from './editor/useEditor';
-import { useEditorMetrics } from './editor/useEditorMetrics';
 import { KennedyPanel } from './kennedy/KennedyPanel';
 import { OverlayControls } from './OverlayControls';
+import { SaveFailureOverlay } from './SaveFailureOverlay';
 import { addSurveyInput } from './undercuts/surveyInput';
 import { listSurveyPositions } from './undercuts/surveyPositions';
 import { UndercutSheet } from './undercuts/UndercutSheet';
@@ -61,7 +61,7 @@ function Designer({ draft }: { draft: CaseDraft }): ReactElement {
     <EditorLayout
       editor={editor}
       input={addSurveyInput(editor, createChartInput(editor))}
-      overlays={editor.sheet?.type === 'undercut' ? { ...overlays, showUndercuts: true } : overlays}
+      overlays={overlays}
       header={
         <DesignerHeader
           name={dentalCase.name}
@@ -75,15 +75,15 @@ function Designer({ draft }: { draft: CaseDraft }): ReactElement {
         />
       }
       panel={
-        <>
+        <View>
           <KennedyPanel
             dentition={design.dentition}
             notation={notation}
             onEdit={editor.commitEdits}
             onExplain={openClassification}
           />
-          <SaveFailureOverlay />
-        </>
+          {draft.saveStatus === 'failed' && <SaveFailureOverlay />}
+        </View>
       }
       chartControls={
         <OverlayControls
@@ -105,7 +105,7 @@ function Designer({ draft }: { draft: CaseDraft }): ReactElement {
       sheets={
         <>
           <CheckSheet editor={editor} findings={findings} onGenerate={generateFramework} />
-          <ComponentSheet editor={editor} Form={AssessedComponentForm} />
+          <ComponentSheet editor={editor} Form={AssessedComponentForm} hasFixedHeight />
           <UndercutSheet editor={editor} />
           <CaseModals
             editor={editor}
@@ -118,18 +118,3 @@ function Designer({ draft }: { draft: CaseDraft }): ReactElement {
     />
   );
 }
-
-/** Covers the Kennedy panel, below its title where there is room, so that the chart does not move. */
-function SaveFailureOverlay(): ReactElement {
-  const { density } = useEditorMetrics();
-  return (
-    <View style={[styles.overlay, density === 'regular' && styles.belowTitle]}>
-      <SaveFailureBanner />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  overlay: { position: 'absolute', top: 0, right: 0, left: 0 },
-  belowTitle: { top: MIN_TOUCH_TARGET_POINTS },
-});

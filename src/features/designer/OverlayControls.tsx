@@ -20,11 +20,11 @@ export const OverlayControls = memo(function OverlayControls({
   onChange,
   onSurvey,
 }: OverlayControlsProps): ReactElement {
-  const { isNarrow } = useEditorMetrics();
+  const { widthClass } = useEditorMetrics();
   return (
     <ScrollRow contentContainerStyle={styles.row}>
       <ToggleChip
-        label="Fulcrum line"
+        label={widthClass === 'wide' ? 'Fulcrum line' : 'Fulcrum'}
         checked={overlays.showFulcrumLine}
         onChange={(showFulcrumLine) => onChange({ showFulcrumLine })}
       />
@@ -41,7 +41,7 @@ export const OverlayControls = memo(function OverlayControls({
         style={styles.surveyButton}
       >
         <Icon icon={Ruler} color="primary" />
-        {!isNarrow && (
+        {widthClass !== 'narrow' && (
           <Text variant="calloutStrong" color="primary">
             Survey
           </Text>

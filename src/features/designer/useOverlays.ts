@@ -19,13 +19,18 @@ function explainEmptyOverlay(
     : null;
 }
 
+/** Opening the undercut editor switches the undercut overlay on. */
 export function useOverlays(
   editor: Editor,
 ): [ChartOverlays, (changes: Partial<ChartOverlays>) => void] {
   const [overlays, setOverlays] = useState<ChartOverlays>({
     showFulcrumLine: true,
-    showUndercuts: true,
+    showUndercuts: false,
   });
+  if (editor.sheet?.type === 'undercut' && !overlays.showUndercuts) {
+    setOverlays({ ...overlays, showUndercuts: true });
+  }
+
   const updateOverlays = useStableCallback((changes: Partial<ChartOverlays>) => {
     setOverlays({ ...overlays, ...changes });
     const message = explainEmptyOverlay(editor, changes);

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { useAnnouncement } from '../useAnnouncement';
@@ -8,8 +8,8 @@ import { useRetainedProps, useTransitionProgress } from './transition';
 
 interface InlineSheetProps extends SheetProps {
   maxHeight?: DimensionValue;
-  /** Reports the height that the sheet covers, bottom inset included; 0 once it closes. */
-  onHeightChange?: (height: number) => void;
+  /** Keeps the controls in position while the content below them changes. */
+  minHeight?: DimensionValue;
   /** False while another screen covers this one, which then receives Android's back button. */
   isScreenFocused?: boolean;
 }
@@ -25,21 +25,11 @@ export function InlineSheet(props: InlineSheetProps): ReactElement | null {
 
 function InlineSheetLayer({
   maxHeight = '55%',
-  onHeightChange,
   isScreenFocused = true,
   ...sheetProps
 }: InlineSheetProps): ReactElement {
   const { visible, title, onClose } = sheetProps;
   const progress = useTransitionProgress(visible);
-  const [panelHeight, setPanelHeight] = useState(0);
-  const reportHeight = useEffectEvent((height: number) => onHeightChange?.(height));
-
-  useEffect(() => {
-    if (!visible) return;
-    reportHeight(panelHeight);
-    return () => reportHeight(0);
-  }, [visible, panelHeight]);
-
   useBackHandler(visible && isScreenFocused, onClose);
   useAnnouncement(title);
 
@@ -50,12 +40,7 @@ function InlineSheetLayer({
       aria-hidden={!visible}
       style={[StyleSheet.absoluteFill, styles.layer, !visible && styles.exitingLayer]}
     >
-      <SheetPanel
-        {...sheetProps}
-        progress={progress}
-        maxHeight={maxHeight}
-        onHeightChange={setPanelHeight}
-      />
+      <SheetPanel {...sheetProps} progress={progress} maxHeight={maxHeight} />
     </View>
   );
 }

@@ -42,8 +42,8 @@ export interface SheetProps {
 
 interface SheetPanelProps extends SheetProps {
   progress: SharedValue<number>;
+  minHeight?: DimensionValue;
   maxHeight?: DimensionValue;
-  onHeightChange?: (height: number) => void;
 }
 
 export function SheetPanel({
@@ -54,8 +54,8 @@ export function SheetPanel({
   footer,
   children,
   progress,
+  minHeight,
   maxHeight,
-  onHeightChange,
 }: SheetPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -86,14 +86,17 @@ export function SheetPanel({
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     panelHeight.set(nativeEvent.layout.height);
-    onHeightChange?.(nativeEvent.layout.height);
   }
 
   return (
     <Animated.View
       onLayout={handleLayout}
       onAccessibilityEscape={onClose}
-      style={[styles.panel, { maxHeight, marginTop: insets.top + spacing.lg }, slideStyle]}
+      style={[
+        styles.panel,
+        { minHeight, maxHeight, marginTop: insets.top + spacing.lg },
+        slideStyle,
+      ]}
     >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.header}>

@@ -1,12 +1,15 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { ArchAnalysis, Finding } from '../../../domain';
-import { MessageState, useAnnouncement, type PressHandler } from '../../../ui';
+import { Badge, MessageState, useAnnouncement, type PressHandler } from '../../../ui';
 import { EditorSheet } from '../editor/EditorSheet';
+import { TONE_ICONS } from '../editor/toneIcons';
 import type { Editor } from '../editor/useEditor';
-import { formatCheckSummary } from './checkSummary';
+import { useEditorMetrics } from '../editor/useEditorMetrics';
+import { formatCheckSummary, groupFindings } from './checkSummary';
 import { FindingList } from './FindingList';
 
 interface CheckSheetProps {
@@ -18,14 +21,23 @@ interface CheckSheetProps {
 
 export function CheckSheet(props: CheckSheetProps): ReactElement {
   const { sheet, closeSheet } = props.editor;
+  if (sheet?.type !== 'check') return <EditorSheet content={null} onClose={closeSheet} />;
+
+  // Screen readers get the same counts from the headings of the list.
+  const countBadges = groupFindings(props.findings ?? []).map(({ severity, findings }) => (
+    <View key={severity} aria-hidden>
+      <Badge label={String(findings.length)} tone={severity} icon={TONE_ICONS[severity]} />
+    </View>
+  ));
   return (
     <EditorSheet
       onClose={closeSheet}
-      content={
-        sheet?.type === 'check'
-          ? { title: 'Design check', children: <CheckResult {...props} /> }
-          : null
-      }
+      content={{
+        title: 'Design check',
+        headerAccessory: countBadges,
+        hasFixedHeight: countBadges.length > 0,
+        children: <CheckResult {...props} />,
+      }}
     />
   );
 }
@@ -39,15 +51,18 @@ function getNextStep({ remainingPositions, spans }: ArchAnalysis): string {
 
 function CheckResult({ editor, findings, onGenerate }: CheckSheetProps): ReactElement {
   const { analysis } = editor;
+  const { density } = useEditorMetrics();
   useAnnouncement(formatCheckSummary(findings));
   if (findings === null) {
     return (
       <MessageState
-        icon={ListChecks}
+        icon={density === 'regular' ? ListChecks : undefined}
         title={formatCheckSummary(findings)}
         message={getNextStep(analysis)}
         action={
-          analysis.spans.length > 0 ? { label: 'Draw it for me', onPress: onGenerate } : undefined
+          analysis.spans.length > 0
+            ? { label: 'Draw the framework', onPress: onGenerate }
+            : undefined
         }
       />
     );

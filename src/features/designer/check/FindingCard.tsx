@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -34,8 +35,9 @@ export function FindingCard({
   const { ruleId, severity, message, fix, action } = finding;
   const severityColor = useTheme().colors[severity];
   const { title } = RULE_TABLE[ruleId];
-  // The button of a mechanical fix already states it.
-  const description = action?.type === 'applyEdits' ? message : `${message} ${fix}`;
+  // The button of any other action already states the fix.
+  const description =
+    !action || action.type === 'openComponentEditor' ? `${message} ${fix}` : message;
 
   return (
     <Card
@@ -64,25 +66,26 @@ export function FindingCard({
           {description}
         </Text>
       </Touchable>
-      <View style={styles.actions}>
-        {action && (
-          <Button
-            label={action.label}
-            variant="tonal"
-            size="compact"
-            onPress={() => onFix(action)}
-            style={styles.action}
-          />
-        )}
+      {action && (
         <Button
-          label="Learn more"
-          aria-label={`Learn more: ${title}`}
-          variant="text"
+          label={action.label}
+          variant="tonal"
           size="compact"
-          onPress={() => router.navigate(`/guide/rule/${ruleId}`)}
-          style={styles.link}
+          onPress={() => onFix(action)}
+          style={styles.action}
         />
-      </View>
+      )}
+      <Touchable
+        role="button"
+        aria-label={`Learn more: ${title}`}
+        onPress={() => router.navigate(`/guide/rule/${ruleId}`)}
+        style={styles.link}
+      >
+        <Icon icon={BookOpen} color="primary" size="small" />
+        <Text variant="calloutStrong" color="primary">
+          Learn more
+        </Text>
+      </Touchable>
     </Card>
   );
 }
@@ -93,18 +96,17 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: MIN_TOUCH_TARGET_POINTS,
     padding: spacing.md,
-    paddingBottom: spacing.sm,
+    paddingBottom: 0,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
-  actions: {
+  action: { marginTop: spacing.sm, marginHorizontal: spacing.md, paddingHorizontal: spacing.sm },
+  link: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.xs,
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: MIN_TOUCH_TARGET_POINTS,
     paddingHorizontal: spacing.md,
-    paddingBottom: spacing.md,
   },
-  action: { flexGrow: 1, maxWidth: '100%' },
-  link: { paddingHorizontal: spacing.sm },
 });

@@ -81,6 +81,7 @@ function AssessedVariants(props: ComponentFormProps): ReactElement {
   return (
     <>
       <VariantPicker {...props} variants={variants} />
+
       <AssessmentCard
         assessment={assessComponent(design, component, notation)}
         alternatives={alternatives}

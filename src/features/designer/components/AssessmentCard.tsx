@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import {
   formatList,
@@ -8,8 +7,9 @@ import {
   type Assessment,
   type Suitability,
 } from '../../../domain';
-import { Card, Icon, radii, spacing, Text } from '../../../ui';
+import { Text } from '../../../ui';
 import { TONE_ICONS } from '../editor/toneIcons';
+import { ReasonCard } from './ReasonCard';
 
 export const SUITABILITY_TONES: Record<Suitability, keyof typeof TONE_ICONS> = {
   best: 'success',
@@ -48,21 +48,13 @@ export function AssessmentCard(props: AssessmentCardProps): ReactElement {
   const tone = SUITABILITY_TONES[suitability];
   const alternativesText = formatAlternatives(props);
   return (
-    <Card tone={tone} style={styles.card}>
-      <View style={styles.titleRow}>
-        <Icon icon={TONE_ICONS[tone]} color={tone} />
-        <Text variant="bodyStrong" color={tone} style={styles.title}>
-          {getComponentLabel(component)} · {SUITABILITY_LABELS[suitability]}
-        </Text>
-      </View>
-      <Text variant="callout">{reason}</Text>
+    <ReasonCard
+      tone={tone}
+      icon={TONE_ICONS[tone]}
+      title={`${getComponentLabel(component)} · ${SUITABILITY_LABELS[suitability]}`}
+      reason={reason}
+    >
       {alternativesText !== '' && <Text variant="calloutStrong">{alternativesText}</Text>}
-    </Card>
+    </ReasonCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: spacing.md, borderRadius: radii.button },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
-});

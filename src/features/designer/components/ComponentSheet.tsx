@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  COMPONENT_SOURCE_LABELS,
   formatComponentTitle,
   formatToothNumber,
   getComponentKey,
@@ -17,7 +18,7 @@ import { createComponentSheet, type ComponentSelection } from '../editor/sheetSt
 import { listToothComponents } from '../editor/toothComponents';
 import { formatUndercut } from '../editor/toothLabels';
 import type { Editor } from '../editor/useEditor';
-import { SOURCE_LABELS } from './sourceLabels';
+import { useEditorMetrics } from '../editor/useEditorMetrics';
 
 export interface ComponentFormProps extends ComponentSelection {
   editor: Editor;
@@ -27,16 +28,22 @@ interface ComponentSheetProps {
   editor: Editor;
   /** Renders the choices for the selected component. */
   Form: ComponentType<ComponentFormProps>;
+  hasFixedHeight?: boolean;
 }
 
-export function ComponentSheet({ editor, Form }: ComponentSheetProps): ReactElement {
+export function ComponentSheet({
+  editor,
+  Form,
+  hasFixedHeight,
+}: ComponentSheetProps): ReactElement {
   const { design, notation, sheet, closeSheet } = editor;
+  const isNarrow = useEditorMetrics().widthClass === 'narrow';
   if (sheet?.type !== 'component') return <EditorSheet content={null} onClose={closeSheet} />;
 
   const { component, position } = sheet;
   const title = formatComponentTitle(design.dentition.arch, component, notation);
   const facts = [
-    SOURCE_LABELS[component.source],
+    COMPONENT_SOURCE_LABELS[component.source],
     ...(component.type === 'clasp' ? [formatUndercut(getTooth(design.dentition, position))] : []),
   ];
 
@@ -50,7 +57,8 @@ export function ComponentSheet({ editor, Form }: ComponentSheetProps): ReactElem
       onClose={closeSheet}
       content={{
         title,
-        subtitle: facts.join(' · '),
+        subtitle: isNarrow ? facts.at(-1) : facts.join(' · '),
+        hasFixedHeight,
         headerAccessory: (
           <IconButton icon={Trash2} label="Delete" color="error" onPress={deleteComponent} />
         ),

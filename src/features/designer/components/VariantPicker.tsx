@@ -1,24 +1,19 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chart } from '../../../chart';
 import {
   applyEdit,
   COMPONENT_TYPE_LABELS,
+  formatToothName,
   getComponentLabel,
   type Component,
-  type Design,
   type DesignEdit,
 } from '../../../domain';
-import { OptionButton, radii, spacing, Text, type ColorName } from '../../../ui';
+import { OptionButton, spacing, Text, type ColorName } from '../../../ui';
 import { OptionRow } from '../editor/OptionRow';
 import { createComponentSheet } from '../editor/sheetState';
-import { useEditorMetrics } from '../editor/useEditorMetrics';
+import { ComponentDrawing } from './ComponentDrawing';
 import type { ComponentFormProps } from './ComponentSheet';
-
-const DRAWING_WIDTH_POINTS = 96;
-const DRAWING_ASPECT_RATIO = 1.2;
-const BANNER_ASPECT_RATIO = 3.6;
 
 export interface Variant {
   readonly component: Component;
@@ -33,7 +28,7 @@ function createReplacementEdit(component: Component, variant: Variant): DesignEd
   return { type: 'replaceComponent', component, replacement: variant.component };
 }
 
-/** Draws each possible variant in place of the selected component. */
+/** Draws each possible variant in place of the selected component, or only a close-up without a choice. */
 export function VariantPicker({
   editor,
   component,
@@ -41,7 +36,6 @@ export function VariantPicker({
   variants,
 }: VariantPickerProps): ReactElement {
   const { design } = editor;
-  const { textScale } = useEditorMetrics();
   const options = useMemo(
     () =>
       variants.flatMap((variant) =>
@@ -61,7 +55,14 @@ export function VariantPicker({
 
   if (options.length < 2) {
     return (
-      <ComponentDrawing design={design} component={component} aspectRatio={BANNER_ASPECT_RATIO} />
+      <View style={styles.closeUpRow}>
+        <ComponentDrawing design={design} component={component} />
+        <Text variant="callout" color="textSecondary" style={styles.toothNames}>
+          {component.toothPositions
+            .map((toothPosition) => formatToothName(design.dentition.arch, toothPosition))
+            .join('\n')}
+        </Text>
+      </View>
     );
   }
   return (
@@ -81,21 +82,15 @@ export function VariantPicker({
             onPress={() => selectVariant(option)}
             style={styles.option}
           >
-            <View style={{ width: DRAWING_WIDTH_POINTS * textScale }}>
-              <ComponentDrawing
-                design={option.preview}
-                component={option.component}
-                aspectRatio={DRAWING_ASPECT_RATIO}
-              />
-              <Text variant="captionStrong" align="center" style={styles.label}>
-                {label}
+            <ComponentDrawing design={option.preview} component={option.component} />
+            <Text variant="captionStrong" align="center" style={styles.label}>
+              {label}
+            </Text>
+            {option.caption && (
+              <Text variant="caption" color={option.caption.color} align="center">
+                {option.caption.text}
               </Text>
-              {option.caption && (
-                <Text variant="caption" color={option.caption.color} align="center">
-                  {option.caption.text}
-                </Text>
-              )}
-            </View>
+            )}
           </OptionButton>
         );
       })}
@@ -103,33 +98,11 @@ export function VariantPicker({
   );
 }
 
-interface ComponentDrawingProps {
-  design: Design;
-  component: Component;
-  aspectRatio: number;
-}
-
-function ComponentDrawing({ design, component, aspectRatio }: ComponentDrawingProps): ReactElement {
-  const isWholeArch = component.type === 'majorConnector';
-  return (
-    <View style={styles.drawing}>
-      <Chart
-        label={null}
-        dentition={design.dentition}
-        components={design.components}
-        showUndercuts={component.type === 'clasp'}
-        closeUpPositions={isWholeArch ? undefined : component.toothPositions}
-        isThumbnail={isWholeArch}
-        aspectRatio={aspectRatio}
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   row: { marginHorizontal: -spacing.lg },
   // The vertical margin keeps the selected option's outline inside the scrolling row.
   option: { flexGrow: 1, justifyContent: 'flex-start', marginVertical: 1, padding: spacing.xs },
-  drawing: { borderRadius: radii.small, overflow: 'hidden' },
-  label: { marginTop: spacing.xs },
+  closeUpRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  toothNames: { flex: 1 },
+  label: { marginTop: spacing.xs, paddingHorizontal: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { InteractiveChart, type ChartHit } from '../../../chart';
+import { InteractiveChart, type ChartHit, type ToothDescription } from '../../../chart';
+import { findFulcrumLine } from '../../../domain';
 import { useServices } from '../../../services';
 import type { ChartInput } from './chartInput';
 import { listToolTargets } from './tools';
@@ -26,6 +27,9 @@ export function EditorChart({ editor, input, overlays, width }: EditorChartProps
   const isSheetOpen = sheet !== null;
   const surveyedPosition = sheet?.type === 'undercut' ? sheet.position : null;
 
+  const toolHint =
+    tool === 'teeth' ? 'Switches between present and missing' : 'Uses the selected tool';
+
   const targets = useMemo(
     () =>
       tool === 'teeth' || isSheetOpen
@@ -39,6 +43,19 @@ export function EditorChart({ editor, input, overlays, width }: EditorChartProps
     return feedback?.position ? { position: feedback.position, tone: feedback.tone } : undefined;
   }, [surveyedPosition, feedback]);
 
+  const fulcrumLine = overlays.showFulcrumLine ? findFulcrumLine(analysis, components) : null;
+
+  function describeTooth(position: number): ToothDescription {
+    const toothLabel = formatToothLabel(design, position, notation);
+    const isOnFulcrumLine = fulcrumLine?.ends.some((end) => end.position === position);
+    return {
+      label: isOnFulcrumLine ? `${toothLabel}, on the fulcrum line` : toothLabel,
+      hint: isSheetOpen ? undefined : toolHint,
+      selected: highlight?.position === position,
+      actions: input.listToothActions(position).map(({ label }) => ({ name: label, label })),
+    };
+  }
+
   function handleLongPress(hit: ChartHit): void {
     haptics.playFeedback('tap');
     input.onLongPress(hit);
@@ -50,6 +67,7 @@ export function EditorChart({ editor, input, overlays, width }: EditorChartProps
         position,
         half: 'mesial',
         face: 'lingual',
+        surface: 'lingual',
         component: null,
         isArchCenter: false,
       });
@@ -72,12 +90,7 @@ export function EditorChart({ editor, input, overlays, width }: EditorChartProps
       selectedComponent={sheet?.type === 'component' ? sheet.component : undefined}
       onTap={input.onTap}
       onLongPress={handleLongPress}
-      describeTooth={(position) => ({
-        label: formatToothLabel(design, position, notation),
-        hint: tool === 'teeth' ? 'Switches between present and missing' : 'Uses the selected tool',
-        selected: highlight?.position === position,
-        actions: input.listToothActions(position).map(({ label }) => ({ name: label, label })),
-      })}
+      describeTooth={describeTooth}
       onToothAction={handleToothAction}
     />
   );

@@ -7,7 +7,10 @@ import { useEditorMetrics } from './useEditorMetrics';
 type SheetContent = Pick<
   ComponentProps<typeof InlineSheet>,
   'title' | 'subtitle' | 'headerAccessory' | 'children'
->;
+> & {
+  /** Set when a selection changes the length of the content, so that the options do not move. */
+  hasFixedHeight?: boolean;
+};
 
 interface EditorSheetProps {
   /** Null closes the sheet, which keeps its last content while it slides out. */
@@ -20,10 +23,12 @@ const EMPTY_CONTENT: SheetContent = { title: '', children: null };
 export function EditorSheet({ content, onClose }: EditorSheetProps): ReactElement {
   const isScreenFocused = useIsFocused();
   const { maxSheetHeight } = useEditorMetrics();
+  const { hasFixedHeight, ...sheetProps } = content ?? EMPTY_CONTENT;
   return (
     <InlineSheet
-      {...(content ?? EMPTY_CONTENT)}
+      {...sheetProps}
       visible={content !== null}
+      minHeight={hasFixedHeight ? maxSheetHeight : undefined}
       maxHeight={maxSheetHeight}
       isScreenFocused={isScreenFocused}
       onClose={onClose}

@@ -19,7 +19,7 @@ export const HintLine = memo(function HintLine({ hint, feedback }: HintLineProps
   const { textScale, density } = useEditorMetrics();
   const height =
     LINE_COUNT * typography.caption.lineHeight * textScale +
-    (density === 'regular' ? spacing.md : spacing.xs);
+    (density === 'regular' ? spacing.lg + spacing.xs : spacing.sm);
 
   if (feedback === null) {
     return (
@@ -67,7 +67,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    minHeight: spacing.xxl,
+    paddingVertical: spacing.xs / 2,
     borderRadius: radii.button,
   },
   message: { flexShrink: 1 },

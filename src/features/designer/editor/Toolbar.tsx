@@ -29,7 +29,7 @@ const SHORT_TOOL_LABELS: Record<Tool, string> = {
 
 export function Toolbar({ editor }: { editor: Editor }): ReactElement {
   const styles = useStyles();
-  const { isNarrow } = useEditorMetrics();
+  const isNarrow = useEditorMetrics().widthClass === 'narrow';
   const isEdentulous = editor.analysis.remainingPositions.length === 0;
   return (
     <View style={isNarrow ? styles.edgeToEdge : styles.card}>
@@ -95,6 +95,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
+  // On a narrow screen, seven 44-point tools do not fit inside the padding.
   edgeToEdge: { marginHorizontal: -spacing.lg },
   tools: { flexDirection: 'row', padding: spacing.xs },
   tool: {

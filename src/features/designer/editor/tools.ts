@@ -42,7 +42,8 @@ export interface ComponentTool {
 export interface ToothArea {
   readonly position: number;
   readonly half: ToothHalf;
-  readonly face: ToothFace;
+  /** The nearest of the crown's four sides. */
+  readonly surface: ToothHalf | ToothFace;
 }
 
 interface ToolTarget {
@@ -55,7 +56,7 @@ interface ToolTarget {
 export function createToolComponent(
   analysis: ArchAnalysis,
   { type, claspType }: ComponentTool,
-  { position, half, face }: ToothArea,
+  { position, half, surface }: ToothArea,
 ): Component {
   switch (type) {
     case 'rest':
@@ -69,8 +70,8 @@ export function createToolComponent(
       return createComponent(type, [], defaultType, 'manual');
     }
     case 'minorConnector': {
-      const surface = isAnterior(position) && face === 'lingual' ? 'lingual' : half;
-      return createComponent(type, [position], surface, 'manual');
+      const detail = isAnterior(position) && surface === 'lingual' ? surface : half;
+      return createComponent(type, [position], detail, 'manual');
     }
     case 'meshwork':
       return createManualMeshwork(analysis, position);
@@ -101,8 +102,8 @@ export function findOccupyingComponent(
 
 /** Returns one area for each distinct component of `type` that the tooth at `position` takes. */
 export function listToothAreas(type: ComponentType, position: number): ToothArea[] {
-  const halfAreas = TOOTH_HALVES.map((half): ToothArea => ({ position, half, face: 'buccal' }));
-  const lingualArea: ToothArea = { position, half: 'mesial', face: 'lingual' };
+  const halfAreas = TOOTH_HALVES.map((half): ToothArea => ({ position, half, surface: half }));
+  const lingualArea: ToothArea = { position, half: 'mesial', surface: 'lingual' };
   switch (type) {
     case 'rest':
       return isAnterior(position) ? [lingualArea] : halfAreas;

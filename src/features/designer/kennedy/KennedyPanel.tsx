@@ -19,58 +19,65 @@ import {
   useAnnouncement,
 } from '../../../ui';
 import type { Editor } from '../editor/useEditor';
-import { useEditorMetrics } from '../editor/useEditorMetrics';
+import { useEditorMetrics, type Density } from '../editor/useEditorMetrics';
 import { CaseFactsRow } from './CaseFactsRow';
 import { MolarOptionsRow } from './MolarOptionsRow';
 
 const EXPLANATION_LINE_COUNT = 2;
+const ROW_HEIGHT_POINTS = MIN_TOUCH_TARGET_POINTS;
 
-interface KennedyPanelProps {
+/** Below the title, `regular` has the explanation and the molar options, and `compact` one of them. */
+function getPanelHeight(density: Density, textScale: number): number {
+  const explanationHeight = EXPLANATION_LINE_COUNT * typography.caption.lineHeight * textScale;
+  const detailsHeights = {
+    regular: explanationHeight + ROW_HEIGHT_POINTS + spacing.sm,
+    compact: Math.max(explanationHeight, ROW_HEIGHT_POINTS),
+    minimal: 0,
+  };
+  return ROW_HEIGHT_POINTS + detailsHeights[density];
+}
+
+interface DetailsProps {
   dentition: Dentition;
   notation: Notation;
   onEdit: Editor['commitEdits'];
+}
+
+interface KennedyPanelProps extends DetailsProps {
   onExplain: () => void;
 }
 
-/** Every row has a fixed height, so that a change of class never moves the chart. */
+/** Has a fixed height, so that a change of class never moves the chart. */
 export const KennedyPanel = memo(function KennedyPanel({
-  dentition,
-  notation,
-  onEdit,
   onExplain,
+  ...detailsProps
 }: KennedyPanelProps): ReactElement {
-  const { density, isNarrow, textScale } = useEditorMetrics();
+  const { dentition, notation } = detailsProps;
+  const { density, widthClass, textScale } = useEditorMetrics();
+  const height = getPanelHeight(density, textScale);
   const label = getKennedyLabel(dentition);
-  const molarOptions = listMolarOptions(dentition, notation);
+  const titleVariant = widthClass === 'narrow' ? 'bodyStrong' : 'heading';
   useAnnouncement(label);
 
-  const rowHeight = Math.max(
-    EXPLANATION_LINE_COUNT * typography.caption.lineHeight * textScale,
-    MIN_TOUCH_TARGET_POINTS,
-  );
-  const explanation = (
-    <Text
-      variant="caption"
-      color="textSecondary"
-      numberOfLines={EXPLANATION_LINE_COUNT}
-      adjustsFontSizeToFit
-      style={styles.explanation}
-    >
-      {explainClassification(dentition, notation)}
-    </Text>
-  );
-  const molarOptionsRow = molarOptions.length > 0 && (
-    <MolarOptionsRow options={molarOptions} onEdit={onEdit} />
-  );
-  const isLongLabel = label === EDENTULISM_LABEL;
-
+  if (label === EDENTULISM_LABEL) {
+    return (
+      <Card tone="warning" style={[styles.edentulousCard, { height }]}>
+        <Text role="heading" variant={titleVariant} numberOfLines={2} adjustsFontSizeToFit>
+          {label.replace('– ', '–\n')}
+        </Text>
+        {density === 'regular' && (
+          <Text variant="caption">{explainClassification(dentition, notation)}</Text>
+        )}
+      </Card>
+    );
+  }
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { height }]}>
       <View style={styles.titleRow}>
         <Text
           role="heading"
-          variant={isNarrow || isLongLabel ? 'bodyStrong' : 'heading'}
-          numberOfLines={isLongLabel ? 2 : 1}
+          variant={titleVariant}
+          numberOfLines={1}
           adjustsFontSizeToFit
           style={styles.title}
         >
@@ -78,36 +85,62 @@ export const KennedyPanel = memo(function KennedyPanel({
         </Text>
         <WhyButton onPress={onExplain} />
       </View>
-      {density === 'regular' && (
-        <>
-          <View style={[styles.row, { height: rowHeight }]}>{explanation}</View>
-          <View style={styles.lastRow}>
-            {molarOptionsRow || <CaseFactsRow dentition={dentition} notation={notation} />}
-          </View>
-        </>
-      )}
-      {density === 'compact' && (
-        <View style={[styles.row, { height: rowHeight }]}>{molarOptionsRow || explanation}</View>
-      )}
+      {density !== 'minimal' && <ClassificationDetails {...detailsProps} />}
     </Card>
   );
 });
 
 const WhyButton = memo(function WhyButton({ onPress }: { onPress: () => void }): ReactElement {
-  return <Button label="Why?" variant="text" size="compact" onPress={onPress} />;
+  return (
+    <Button label="Why?" variant="text" size="compact" onPress={onPress} style={styles.whyButton} />
+  );
 });
+
+function getFirstSentence(text: string): string {
+  return text.slice(0, text.indexOf('.') + 1);
+}
+
+function ClassificationDetails({ dentition, notation, onEdit }: DetailsProps): ReactElement {
+  const { density, widthClass } = useEditorMetrics();
+  const molarOptions = listMolarOptions(dentition, notation);
+  const molarOptionsRow = molarOptions.length > 0 && (
+    <MolarOptionsRow options={molarOptions} onEdit={onEdit} />
+  );
+  const explanation = explainClassification(dentition, notation);
+  const explanationRow = (
+    <Text
+      variant="caption"
+      color="textSecondary"
+      numberOfLines={EXPLANATION_LINE_COUNT}
+      style={styles.explanation}
+    >
+      {widthClass === 'wide' ? explanation : getFirstSentence(explanation)}
+    </Text>
+  );
+
+  if (density === 'compact') return molarOptionsRow || explanationRow;
+  return (
+    <>
+      {explanationRow}
+      <View style={styles.lastRow}>
+        {molarOptionsRow || <CaseFactsRow dentition={dentition} notation={notation} />}
+      </View>
+    </>
+  );
+}
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
+  edentulousCard: { justifyContent: 'center', gap: spacing.xs, paddingVertical: 0 },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    height: MIN_TOUCH_TARGET_POINTS + spacing.xs,
+    height: ROW_HEIGHT_POINTS,
     paddingLeft: spacing.lg,
   },
-  title: { flex: 1 },
-  // The title row is taller than its text in order to fit the button's touch target.
-  row: { justifyContent: 'center', marginTop: -spacing.md, pointerEvents: 'box-none' },
-  lastRow: { justifyContent: 'center', height: MIN_TOUCH_TARGET_POINTS, marginBottom: spacing.xs },
-  explanation: { paddingHorizontal: spacing.lg, pointerEvents: 'none' },
+  // The top padding moves the title's text towards the explanation within the 44-point row.
+  title: { flex: 1, paddingTop: spacing.xs },
+  whyButton: { paddingTop: spacing.xs, paddingBottom: 0 },
+  explanation: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  lastRow: { justifyContent: 'center', height: ROW_HEIGHT_POINTS, marginBottom: spacing.xs },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  COMPONENT_SOURCE_LABELS,
   explainComponent,
   filterComponents,
   formatComponentTitle,
@@ -20,7 +21,6 @@ import {
   Text,
   Touchable,
 } from '../../../ui';
-import { SOURCE_LABELS } from '../components/sourceLabels';
 import { TOOL_ICONS } from '../editor/toolIcons';
 import { COMPONENT_TOOLS } from '../editor/tools';
 import type { Editor } from '../editor/useEditor';
@@ -87,7 +87,7 @@ function ComponentRow({ editor, component, onSelect }: ComponentRowProps): React
   const { dentition, components } = editor.design;
   const title = formatComponentTitle(dentition.arch, component, editor.notation);
   const reason = explainComponent(dentition, components, component, editor.notation);
-  const sourceLabel = SOURCE_LABELS[component.source];
+  const sourceLabel = COMPONENT_SOURCE_LABELS[component.source];
   return (
     <Touchable
       role="button"

@@ -1,5 +1,5 @@
+import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import {
   assessAlternatives,
@@ -9,8 +9,9 @@ import {
   getTooth,
   selectClasp,
 } from '../../../domain';
-import { Card, radii, spacing, Text } from '../../../ui';
 import { AssessmentCard } from '../components/AssessmentCard';
+import { ReasonCard } from '../components/ReasonCard';
+import { TOOL_ICONS } from '../editor/toolIcons';
 import type { Editor } from '../editor/useEditor';
 
 interface ResultingClaspProps {
@@ -23,10 +24,12 @@ export function ResultingClasp({ editor, position }: ResultingClaspProps): React
   const { design, analysis, notation } = editor;
   if (getTooth(design.dentition, position).undercutLocation === 'none') {
     return (
-      <Card tone="neutral" style={styles.card}>
-        <Text variant="bodyStrong">No undercut recorded</Text>
-        <Text variant="callout">Choose where the undercut lies to see which clasp reaches it.</Text>
-      </Card>
+      <ReasonCard
+        tone="undercut"
+        icon={Ruler}
+        title="No undercut recorded"
+        reason="Choose where the undercut lies, then its depth, to see which clasp reaches it. Tap any other tooth on the chart to survey it."
+      />
     );
   }
 
@@ -42,15 +45,11 @@ export function ResultingClasp({ editor, position }: ResultingClaspProps): React
 
   const { claspType, reason } = selectClasp(analysis, position);
   return (
-    <Card tone="primary" style={styles.card}>
-      <Text variant="bodyStrong" color="primary">
-        If you clasp this tooth: {CLASP_TABLE[claspType].label}
-      </Text>
-      <Text variant="callout">{reason}</Text>
-    </Card>
+    <ReasonCard
+      tone="primary"
+      icon={TOOL_ICONS.clasp}
+      title={`If you clasp this tooth: ${CLASP_TABLE[claspType].label}`}
+      reason={reason}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: spacing.md, borderRadius: radii.button },
-});

@@ -20,7 +20,7 @@ import { useEditorMetrics } from '../editor/useEditorMetrics';
 import { ResultingClasp } from './ResultingClasp';
 
 const CLOSE_UP_HEIGHT_POINTS = 96;
-const CLOSE_UP_WIDTH_POINTS = { narrow: 76, wide: 112 };
+const CLOSE_UP_WIDTH_POINTS = { narrow: 76, medium: 96, wide: 112 };
 
 /** Arranges the zones as the chart draws them on a posterior tooth. */
 function listZoneRows(arch: Arch, position: number): UndercutZone[][] {
@@ -37,7 +37,7 @@ interface UndercutFormProps {
 
 export function UndercutForm({ editor, position }: UndercutFormProps): ReactElement {
   const styles = useStyles();
-  const closeUpWidth = CLOSE_UP_WIDTH_POINTS[useEditorMetrics().isNarrow ? 'narrow' : 'wide'];
+  const closeUpWidth = CLOSE_UP_WIDTH_POINTS[useEditorMetrics().widthClass];
   const { dentition, components } = editor.design;
   const { undercutLocation, undercutDepth } = getTooth(dentition, position);
   const hasUndercut = undercutLocation !== 'none';

@@ -12,11 +12,13 @@ import {
 import { IconButton } from '../../../ui';
 import { EditorSheet } from '../editor/EditorSheet';
 import type { Editor } from '../editor/useEditor';
+import { useEditorMetrics } from '../editor/useEditorMetrics';
 import { findAdjacentPositions, listSurveyPositions } from './surveyPositions';
 import { UndercutForm } from './UndercutForm';
 
 export function UndercutSheet({ editor }: { editor: Editor }): ReactElement {
   const { design, analysis, notation, sheet, closeSheet } = editor;
+  const isWide = useEditorMetrics().widthClass === 'wide';
   if (sheet?.type !== 'undercut') return <EditorSheet content={null} onClose={closeSheet} />;
 
   const { position } = sheet;
@@ -48,8 +50,9 @@ export function UndercutSheet({ editor }: { editor: Editor }): ReactElement {
       onClose={closeSheet}
       content={{
         title: `Undercut on ${formatToothNumber(arch, position, notation)}`,
-        subtitle: `${formatToothName(arch, position)} · ${role}`,
+        subtitle: isWide ? `${formatToothName(arch, position)} · ${role}` : role,
         headerAccessory: stepButtons,
+        hasFixedHeight: true,
         children: <UndercutForm editor={editor} position={position} />,
       }}
     />
