@@ -46,7 +46,6 @@ export * from './practice/items';
 export * from './practice/random';
 export * from './practice/reviewItem';
 export * from './practice/rounds';
-export { keepUndercuts } from './practice/survey';
 export { generateSurveyedCase, listClinicalNotes } from './practice/surveyedCase';
 export * from './practice/topicAccuracy';
 export * from './practice/topics';

@@ -9,6 +9,7 @@ import { planClaspRests } from '../framework/restPlan';
 import { analyzeArch, getAbutment, type ArchAnalysis } from '../kennedy/analyzeArch';
 import type { ClaspItem } from './items';
 import { pickElement, sampleUntilAccepted, shuffleElements, type RandomSource } from './random';
+import { clearUnclaspedUndercuts } from './survey';
 import { generateUncheckedCase, hasErrorOrWarning } from './surveyedCase';
 
 const DISTRACTOR_COUNT = 3;
@@ -71,7 +72,7 @@ function pickDistractors(
 export function generateClaspItem(random: RandomSource, correctAnswer: ClaspType): ClaspItem {
   const condition = correctAnswer === 'rpa' ? 'shallowVestibule' : undefined;
   return sampleUntilAccepted((): ClaspItem | null => {
-    const design = generateUncheckedCase(random, { condition });
+    const design = clearUnclaspedUndercuts(generateUncheckedCase(random, { condition }));
     const positions = filterComponents(design.components, 'clasp')
       .filter((clasp) => clasp.detail === correctAnswer)
       .flatMap((clasp) => clasp.toothPositions);

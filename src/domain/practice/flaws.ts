@@ -4,13 +4,13 @@ import { checkDesign } from '../check/checkDesign';
 import type { Finding } from '../check/findings';
 import { DEFAULT_NOTATION, type Notation } from '../dentition/notation';
 import { applyEdits } from '../framework/applyEdit';
-import { filterComponents, type Component } from '../framework/components';
+import type { Component } from '../framework/components';
 import type { Design } from '../framework/design';
 import type { DesignEdit } from '../framework/edits';
 import { analyzeArch } from '../kennedy/analyzeArch';
 import { FLAW_TABLE, type ComponentChange, type FlawRuleId } from './flawTable';
 import { pickElement, sampleUntilAccepted, type RandomSource } from './random';
-import { keepUndercuts } from './survey';
+import { clearUnclaspedUndercuts } from './survey';
 import { generateUncheckedCase } from './surveyedCase';
 
 export type { FlawRuleId };
@@ -75,10 +75,6 @@ function injectFlaw(
 export function generateFlawedCase(random: RandomSource, ruleId: FlawRuleId): FlawedCase {
   return sampleUntilAccepted(() => {
     const design = generateUncheckedCase(random, { condition: FLAW_TABLE[ruleId].condition });
-    const claspedPositions = filterComponents(design.components, 'clasp').flatMap(
-      (clasp) => clasp.toothPositions,
-    );
-    const dentition = keepUndercuts(design.dentition, claspedPositions);
-    return injectFlaw(random, { ...design, dentition }, ruleId);
+    return injectFlaw(random, clearUnclaspedUndercuts(design), ruleId);
   });
 }

@@ -86,7 +86,7 @@ describe('summarizeClasps', () => {
     const design = buildDesign({ missing: [36, 37, 46, 47], undercuts: { 35: 'MB', 45: 'MB' } });
 
     expect(summarizeClasps(design, 'FDI')).toEqual([
-      { title: 'RPI on 45 and 35', undercuts: 'MB 0.25 mm' },
+      { title: 'RPI on 45 and 35', undercuts: 'MB · 0.25 mm' },
     ]);
   });
 
@@ -95,7 +95,7 @@ describe('summarizeClasps', () => {
 
     expect(summarizeClasps(design, 'Palmer')[0]).toEqual({
       title: 'Embrasure on LR7 and LR6',
-      undercuts: 'DB 0.25, MB 0.25 mm',
+      undercuts: 'DB, MB · 0.25 mm',
     });
   });
 });

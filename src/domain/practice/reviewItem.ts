@@ -1,9 +1,10 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy, uniq } from 'es-toolkit/array';
 
 import { RULE_TABLE } from '../check/ruleTable';
 import { getTooth, type Dentition } from '../dentition/dentition';
 import { formatToothList, type Notation } from '../dentition/notation';
 import { ARCH_LABELS } from '../dentition/teeth';
+import { formatUndercutDepth } from '../dentition/undercuts';
 import { getComponentLabel } from '../framework/componentLabels';
 import { filterComponents, type Clasp } from '../framework/components';
 import type { Design } from '../framework/design';
@@ -39,17 +40,15 @@ export function formatDesignSubtitle({ dentition, components }: Design): string 
 export interface ClaspSummary {
   /** Example: "RPI on 45 and 35". */
   readonly title: string;
-  /** Example: "MB 0.25 mm". */
+  /** Example: "MB · 0.25 mm". */
   readonly undercuts: string;
 }
 
 function formatClaspUndercuts(dentition: Dentition, { toothPositions }: Clasp): string {
-  const undercuts = toothPositions
-    .map((position) => getTooth(dentition, position))
-    .map(
-      ({ undercutLocation, undercutDepth }) => `${undercutLocation} ${undercutDepth.toFixed(2)}`,
-    );
-  return `${undercuts.join(', ')} mm`;
+  const teeth = toothPositions.map((position) => getTooth(dentition, position));
+  const locations = teeth.map((tooth) => tooth.undercutLocation);
+  const depths = uniq(teeth.map((tooth) => formatUndercutDepth(tooth.undercutDepth)));
+  return `${locations.join(', ')} · ${depths.join(', ')}`;
 }
 
 /** Lists the clasps of a card. Clasps of one type in equal undercuts share an entry. */

@@ -10,6 +10,8 @@ import {
   type ToothHalf,
 } from '../dentition/teeth';
 import type { GaugeDepth, UndercutZone } from '../dentition/undercuts';
+import { findClasp } from '../framework/components';
+import type { Design } from '../framework/design';
 import { getAbutment, type Abutment, type ArchAnalysis } from '../kennedy/analyzeArch';
 import { pickElement, pickWeighted, type RandomSource, type Weighted } from './random';
 
@@ -60,20 +62,22 @@ export function surveyDentition(random: RandomSource, analysis: ArchAnalysis): D
   const teeth = dentition.teeth.map((tooth): ToothState => {
     const { position, missing } = tooth;
     if (missing || isIncisor(position)) return tooth;
+    const abutment = getAbutment(analysis, position);
+    const hasLongArm = isMolar(position) && abutment.role === 'bounded';
     return {
       ...tooth,
-      undercutLocation: pickUndercutZone(random, dentition.arch, getAbutment(analysis, position)),
-      undercutDepth: isMolar(position) ? pickElement(random, MOLAR_DEPTHS) : 0.25,
+      undercutLocation: pickUndercutZone(random, dentition.arch, abutment),
+      undercutDepth: hasLongArm ? pickElement(random, MOLAR_DEPTHS) : 0.25,
     };
   });
   return { ...dentition, teeth };
 }
 
-/** Clears the undercut of every tooth outside `positions`. */
-export function keepUndercuts(dentition: Dentition, positions: readonly number[]): Dentition {
-  return updateTeeth(
-    dentition,
-    TOOTH_POSITIONS.filter((position) => !positions.includes(position)),
+export function clearUnclaspedUndercuts(design: Design): Design {
+  const dentition = updateTeeth(
+    design.dentition,
+    TOOTH_POSITIONS.filter((position) => !findClasp(design.components, position)),
     { undercutLocation: 'none', undercutDepth: 0 },
   );
+  return { ...design, dentition };
 }

@@ -43,7 +43,7 @@ export function ExerciseCard({ mode, scores }: ExerciseCardProps): ReactElement 
       </View>
       {!hasLargeText && (
         <View style={styles.illustration}>
-          <ChartTile {...EXERCISE_ILLUSTRATIONS[mode]} aspectRatio={1} />
+          <ChartTile {...EXERCISE_ILLUSTRATIONS[mode]} aspectRatio={1} isThumbnail={false} />
         </View>
       )}
     </PressableCard>
@@ -53,6 +53,6 @@ export function ExerciseCard({ mode, scores }: ExerciseCardProps): ReactElement 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xs },
-  score: { marginTop: 'auto' },
+  score: { marginTop: 'auto', paddingTop: spacing.xs },
   illustration: { alignSelf: 'center', width: '38%', maxWidth: 140 },
 });

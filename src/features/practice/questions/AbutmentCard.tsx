@@ -6,12 +6,10 @@ import {
   ABUTMENT_ROLE_LABELS,
   analyzeArch,
   describePracticeChart,
-  findClasp,
   formatToothName,
   formatUndercutDepth,
   getAbutment,
   getTooth,
-  keepUndercuts,
   UNDERCUT_LABELS,
   type ClaspItem,
 } from '../../../domain';
@@ -20,8 +18,6 @@ import { useNotation } from '../../settings';
 import { ChartTile } from '../ChartTile';
 import { ClinicalNoteBadges } from '../ClinicalNoteBadges';
 import { listAnswerHighlights } from '../itemHighlights';
-
-const CLOSE_UP_ASPECT_RATIO = 1.1;
 
 interface AbutmentCardProps {
   item: ClaspItem;
@@ -32,8 +28,7 @@ interface AbutmentCardProps {
 export function AbutmentCard({ item, showsFramework }: AbutmentCardProps): ReactElement {
   const notation = useNotation();
   const { design, position } = item;
-  const claspedPositions = findClasp(design.components, position)?.toothPositions ?? [position];
-  const dentition = keepUndercuts(design.dentition, claspedPositions);
+  const { dentition } = design;
   const components = showsFramework ? design.components : [];
   const analysis = analyzeArch(dentition);
   const { undercutLocation, undercutDepth } = getTooth(dentition, position);
@@ -46,7 +41,6 @@ export function AbutmentCard({ item, showsFramework }: AbutmentCardProps): React
             dentition={dentition}
             components={components}
             closeUpPositions={[position]}
-            aspectRatio={CLOSE_UP_ASPECT_RATIO}
             showUndercuts
           />
         </View>

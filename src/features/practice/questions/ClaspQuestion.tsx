@@ -37,21 +37,25 @@ function getOptionMark(item: Answered<ClaspItem>, option: ClaspType): keyof type
   return option === item.answer ? 'chosen' : 'other';
 }
 
+function ClaspTitle({ item }: { item: ClaspItem }): ReactElement {
+  const tooth = formatToothNumber(item.design.dentition.arch, item.position, useNotation());
+  return <QuestionTitle title={`Which clasp for ${tooth}?`} />;
+}
+
 export function ClaspQuestion({ item, header, onAnswer }: QuestionProps<ClaspItem>): ReactElement {
   const styles = useStyles();
   const isCompact = useIsCompactHeight();
-  const tooth = formatToothNumber(item.design.dentition.arch, item.position, useNotation());
   return (
     <Screen scrollable header={header}>
-      <QuestionTitle title={`Which clasp for ${tooth}?`} />
+      <ClaspTitle item={item} />
       <AbutmentCard item={item} showsFramework={false} />
-      <View style={styles.options}>
+      <View style={[styles.options, styles.bottomAligned]}>
         {item.options.map((answer) => (
           <PressableCard
             key={answer}
             aria-label={CLASP_TABLE[answer].label}
             onPress={() => onAnswer({ ...item, answer })}
-            style={[styles.option, !isCompact && styles.tallOption]}
+            style={[styles.option, !isCompact && styles.fullWidthOption]}
           >
             <Text variant="bodyStrong" align="center" style={styles.optionLabel}>
               {CLASP_TABLE[answer].label}
@@ -65,8 +69,10 @@ export function ClaspQuestion({ item, header, onAnswer }: QuestionProps<ClaspIte
 
 export function ClaspAnswer({ item, header }: AnswerProps<Answered<ClaspItem>>): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompactHeight();
   return (
     <Screen scrollable header={header} contentStyle={styles.answerContent}>
+      {!isCompact && <ClaspTitle item={item} />}
       <AbutmentCard item={item} showsFramework />
       <View style={styles.options}>
         {item.options.map((option) => {
@@ -108,7 +114,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.button,
   },
-  tallOption: { minHeight: 80 },
+  bottomAligned: { marginTop: 'auto' },
+  fullWidthOption: { flexBasis: '100%', minHeight: 68 },
   optionLabel: { flexShrink: 1 },
   correct: { borderColor: colors.success, backgroundColor: colors.successContainer },
   chosen: { borderColor: colors.error, backgroundColor: colors.errorContainer },

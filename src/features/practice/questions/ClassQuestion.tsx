@@ -66,6 +66,11 @@ export function ClassAnswer({ item, header }: AnswerProps<ClassItem>): ReactElem
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingBottom: spacing.xs },
-  chartCard: { paddingHorizontal: 0, paddingVertical: spacing.sm },
+  content: { gap: spacing.sm, paddingBottom: spacing.sm },
+  chartCard: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 0,
+    paddingVertical: spacing.sm,
+  },
 });

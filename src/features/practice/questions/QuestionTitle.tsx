@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Text, useAnnouncement } from '../../../ui';
+import { Text } from '../../../ui';
 import { useIsCompactHeight } from '../useIsCompactHeight';
 
 export function QuestionTitle({ title }: { title: string }): ReactElement {
-  useAnnouncement(title);
   return (
     <Text role="heading" variant={useIsCompactHeight() ? 'heading' : 'title'}>
       {title}

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { VERDICT_LABELS, type ReviewItem, type Verdict } from '../../../domain';
-import { Button, FixedBar, Screen, spacing } from '../../../ui';
+import { Button, FixedBar, Screen, spacing, Text } from '../../../ui';
+import { useIsCompactHeight } from '../useIsCompactHeight';
 import { DesignCard } from './DesignCard';
 import type { QuestionProps } from './questionProps';
 import { QuestionTitle } from './QuestionTitle';
@@ -17,6 +18,8 @@ export function ReviewQuestion({
   header,
   onAnswer,
 }: QuestionProps<ReviewItem>): ReactElement {
+  const isCompact = useIsCompactHeight();
+
   function submitVerdict(answer: Verdict): void {
     onAnswer({ ...item, answer });
   }
@@ -47,6 +50,7 @@ export function ReviewQuestion({
       }
     >
       <QuestionTitle title="Is this ready for the lab?" />
+      {!isCompact && <Text color="textSecondary">Swipe right to approve, or left to return.</Text>}
       <View style={styles.deck}>
         <SwipeCard onSwipe={submitVerdict}>
           <DesignCard design={item.design} reservedHeightPoints={RESERVED_HEIGHT_POINTS} />

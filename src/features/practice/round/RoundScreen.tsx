@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { PracticeItem, PracticeMode, RandomSource } from '../../../domain';
 import { useServices } from '../../../services';
-import { Text } from '../../../ui';
+import { Text, useAnnouncement } from '../../../ui';
 import { Question, RevealedAnswer } from '../questions/Question';
 import { RoundSummary } from '../summary/RoundSummary';
 import { useLeaveGuard } from '../useLeaveGuard';
@@ -30,6 +30,8 @@ export function RoundScreen({ title, mode, generateItems }: RoundScreenProps): R
   const isLocked = snapshot.hasTag(INPUT_LOCKED_TAG);
   const isFinished = snapshot.matches('summary');
   const showsFeedback = snapshot.matches('feedback');
+  const itemIndex = answeredItems.length - (showsFeedback ? 1 : 0);
+  useAnnouncement(isFinished ? null : `Question ${itemIndex + 1} of ${items.length}`);
   useLeaveGuard(!isFinished);
 
   if (isFinished) {
@@ -45,7 +47,6 @@ export function RoundScreen({ title, mode, generateItems }: RoundScreenProps): R
     );
   }
 
-  const itemIndex = answeredItems.length - (showsFeedback ? 1 : 0);
   const header = (
     <RoundHeader>
       <ProgressSegments

@@ -13,13 +13,18 @@ import { TimedQuestion } from './TimedQuestion';
 import { TimedRoundIntro } from './TimedRoundIntro';
 import { getRemainingSeconds, timedRoundMachine } from './timedRoundMachine';
 
+const LEAVE_PROMPT = {
+  title: 'Leave this round?',
+  message: 'The clock keeps running. If you leave before it stops, your answers will not count.',
+};
+
 export function NameThatClassScreen(): ReactElement {
   const { clock, random } = useServices();
   const [snapshot, send] = useMachine(timedRoundMachine, {
     input: { clock, generateItems: () => generateClassRound(random) },
   });
   const { items, answeredItems, elapsedMs } = snapshot.context;
-  useLeaveGuard(snapshot.matches('running'));
+  useLeaveGuard(snapshot.matches('running'), LEAVE_PROMPT);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) => {
