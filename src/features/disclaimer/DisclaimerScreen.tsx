@@ -11,7 +11,7 @@ const MIN_DISPLAY_HEADLINE_WIDTH_POINTS = 360;
 export function DisclaimerScreen({ onAccept }: { onAccept: PressHandler }): ReactElement {
   const isNarrow = useWindowDimensions().width < MIN_DISPLAY_HEADLINE_WIDTH_POINTS;
   return (
-    <Screen scrollable>
+    <Screen scrollable contentStyle={styles.content}>
       <View style={styles.introduction}>
         <FrameworkIllustration style={styles.illustration} />
         <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
@@ -28,6 +28,7 @@ export function DisclaimerScreen({ onAccept }: { onAccept: PressHandler }): Reac
 }
 
 const styles = StyleSheet.create({
+  content: { maxWidth: 440 },
   introduction: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.sm },
   illustration: { flexGrow: 1, minHeight: 112, maxHeight: 340, margin: spacing.md },
 });
