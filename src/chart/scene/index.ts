@@ -15,6 +15,6 @@ export { divideRange, evaluateBezier, getBoxCenter, type Box } from './geometry/
 export type { ChartHit } from './hitTest';
 export { getSideLabelBox, getToothNumberBox } from './overlays/labels';
 export type { ChartTarget, ToothHighlight } from './overlays/markers';
-export { renderSceneContent, renderSceneToSvg } from './renderSceneToSvg';
+export { FONT_FAMILY, renderSceneContent, renderSceneToSvg } from './renderSceneToSvg';
 export { mergePaths, type Shape } from './shapes';
 export { CHART_ASPECT_RATIO, getCloseUpViewBox, getToothViewPoint } from './viewBoxes';

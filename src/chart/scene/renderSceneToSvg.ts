@@ -19,7 +19,7 @@ export interface SvgOptions {
 }
 
 /** expo-print does not wait for web fonts. */
-const FONT_FAMILY = '-apple-system, Roboto, Helvetica, Arial, sans-serif';
+export const FONT_FAMILY = '-apple-system, Roboto, Helvetica, Arial, sans-serif';
 const FONT_WEIGHTS: Record<TextShape['fontWeight'], number> = {
   regular: 400,
   semibold: 600,

@@ -26,7 +26,7 @@ interface PdfExport {
 }
 
 const CREATION_ERROR_MESSAGES: Record<ServiceError['reason'], string> = {
-  failed: 'The PDF could not be created. Check that your device has free storage.',
+  failed: 'The PDF could not be created. Storage may be full.',
   timeout: 'Creating the PDF took too long.',
 };
 const SHARE_ERROR_MESSAGE = 'The PDF could not be shared.';

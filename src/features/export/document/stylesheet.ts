@@ -1,3 +1,4 @@
+import { FONT_FAMILY } from '../../../chart/scene';
 import { lightPalette } from '../../../ui/tokens';
 import {
   BODY_TEXT,
@@ -16,9 +17,6 @@ import { LEGEND_CSS } from './sections/legend';
 import { SUMMARY_CSS } from './sections/summary';
 import { TABLE_CSS } from './sections/table';
 import { TOOTH_TABLE_CSS } from './sections/toothTable';
-
-/** expo-print does not wait for web fonts. */
-const FONT_FAMILY = '-apple-system, Roboto, Helvetica, Arial, sans-serif';
 
 const PAGE_CSS = `
 @page { margin: 0; }
@@ -39,7 +37,8 @@ h2, thead th { color: ${lightPalette.textSecondary}; font-weight: 600; ${formatT
 b { font-weight: 600; }
 .secondary { color: ${lightPalette.textSecondary}; }
 @media screen {
-  .paper { margin: 1vw 4vw 4vw; border-radius: 1vw; box-shadow: 0 0.3vw 1.4vw ${lightPalette.shadow}; }
+  body { display: grid; align-content: center; gap: 4vw; min-height: 100vh; padding: 2vw 4vw; }
+  .paper { border-radius: 1vw; box-shadow: 0 0.3vw 1.4vw ${lightPalette.shadow}; }
 }`;
 
 /**

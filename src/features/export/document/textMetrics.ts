@@ -1,13 +1,13 @@
 import { sumBy } from 'es-toolkit/math';
 
-// The document is paginated before a font is known. These widths exceed those of San Francisco and
-// Roboto, so that text never takes more lines than were reserved for it.
+// The document is paginated before a font is known. These widths are about 15% above Helvetica's,
+// so that text in a wider system font takes no more lines than were reserved for it.
 const CHARACTER_CLASSES = [
-  { pattern: /[ ijlI.,:;'!]/, widthEm: 0.31 },
-  { pattern: /[frt()/]/, widthEm: 0.42 },
+  { pattern: /[ ijlI.,:;'!]/, widthEm: 0.28 },
+  { pattern: /[frt()/]/, widthEm: 0.39 },
   { pattern: /[mwMW@%]/, widthEm: 1.05 },
-  { pattern: /[a-z–-]/, widthEm: 0.62 },
-  { pattern: /\d/, widthEm: 0.68 },
+  { pattern: /[a-z–-]/, widthEm: 0.6 },
+  { pattern: /\d/, widthEm: 0.66 },
   { pattern: /[!-\u024f]/, widthEm: 0.78 },
 ];
 

@@ -9,8 +9,8 @@ import {
 
 // Lengths are millimetres in chart coordinates.
 
-const LABEL_COLUMN_WIDTH_MM = 25;
-const VERTICAL_MARGIN_MM = 1.5;
+const LABEL_COLUMN_WIDTH_MM = 25.5;
+const VERTICAL_MARGIN_MM = 2.5;
 
 /** `baselineOffset` is relative to the slot's `textOrigin`. */
 export const LABEL_LINES = {
@@ -21,9 +21,12 @@ export const LABEL_LINES = {
 const LEADER_START_X_MM = 42.5;
 const TEXT_X_MM = 43.7;
 
+/** A leader bends this far inside the gap between two numbers, so that it clears their corners. */
+const BEND_INSET_MM = 2.2;
+
 /** The incisors' numbers are side by side, so a central incisor's leader runs in front of them. */
 const CENTRAL_INCISOR_SLOT_Y_MM: Record<Arch, number> = { maxillary: -12, mandibular: 12 };
-const CENTRAL_INCISOR_ELBOW_OFFSET_MM = 3;
+const CENTRAL_INCISOR_BEND_OFFSET_MM = 3;
 
 /** From a third molar's number to its leader, towards the open end of the arch. */
 const THIRD_MOLAR_GAP_OFFSET_MM: Record<Arch, number> = { maxillary: 4.5, mandibular: -4.5 };
@@ -67,15 +70,27 @@ function getNumberGap(arch: Arch, position: number): Point {
   return { x: (center.x + neighborCenter.x) / 2, y: (center.y + neighborCenter.y) / 2 };
 }
 
-/** A slot depends only on the tooth, so no combination of components can make two labels collide. */
-export function getToothSlot(arch: Arch, position: number): LabelSlot {
-  const outwardSign = getSide(position) === 'right' ? -1 : 1;
+function getOutwardSign(position: number): number {
+  return getSide(position) === 'right' ? -1 : 1;
+}
+
+function listLeaderBends(arch: Arch, position: number): Point[] {
+  const outwardSign = getOutwardSign(position);
   const gap = getNumberGap(arch, position);
-  const elbow = {
-    x: gap.x + outwardSign * CENTRAL_INCISOR_ELBOW_OFFSET_MM,
+  if (getToothType(position) !== 'centralIncisor') {
+    return [{ x: gap.x - outwardSign * BEND_INSET_MM, y: gap.y }];
+  }
+  const outerBend = {
+    x: gap.x + outwardSign * CENTRAL_INCISOR_BEND_OFFSET_MM,
     y: CENTRAL_INCISOR_SLOT_Y_MM[arch],
   };
-  const bends = getToothType(position) === 'centralIncisor' ? [elbow, gap] : [gap];
+  return [outerBend, gap];
+}
+
+/** A slot depends only on the tooth, so no combination of components can make two labels collide. */
+export function getToothSlot(arch: Arch, position: number): LabelSlot {
+  const outwardSign = getOutwardSign(position);
+  const bends = listLeaderBends(arch, position);
   const { y } = bends[0];
   return {
     textOrigin: { x: outwardSign * TEXT_X_MM, y },

@@ -12,11 +12,11 @@ import { listChartLabels, type ChartLabel } from '../labels/chartLabels';
 import { getFigureViewBox, LABEL_LINES } from '../labels/labelSlots';
 import type { Block } from '../pagination';
 
-const HEIGHT_POINTS = 292;
+const HEIGHT_POINTS = 300;
 /** The chart shrinks to this height before any row moves to the next page. */
 const MIN_HEIGHT_POINTS = 245;
 
-const TARGET_RADIUS_MM = 0.34;
+const TARGET_RADIUS_MM = 0.36;
 
 // Poppler viewers paint a gradient with the opacity of the previous stroke, which makes a tooth look
 // ignored. Chromium resets that opacity in the PDF whenever the transform changes.
@@ -33,7 +33,7 @@ export const CHART_CSS = `
 }
 ${GRADIENT_OPACITY_RESET_CSS}
 .leader { fill: none; stroke: ${lightPalette.text}; stroke-width: 0.15; stroke-linejoin: round; }
-.leader-target { fill: ${lightPalette.text}; stroke: ${lightPalette.surface}; stroke-width: 0.08; }
+.leader-target { fill: ${lightPalette.text}; stroke: ${lightPalette.surface}; stroke-width: 0.12; }
 .label-title { fill: ${lightPalette.text}; font-weight: 700; }
 .label-detail { fill: ${lightPalette.textSecondary}; }`;
 

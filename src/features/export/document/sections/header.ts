@@ -25,7 +25,7 @@ export const HEADER_CSS = `
 }
 h1 { text-align: left; white-space: break-spaces; overflow-wrap: anywhere; ${formatTextStyle(NAME_TEXT)} }
 h1.long { ${formatTextStyle(LONG_NAME_TEXT)} }
-.kennedy-label { color: ${lightPalette.primary}; font-weight: 700; text-align: right; ${formatTextStyle(KENNEDY_LABEL_TEXT)} }
+.kennedy-label { color: ${lightPalette.primary}; font-weight: 700; text-align: right; text-wrap: balance; ${formatTextStyle(KENNEDY_LABEL_TEXT)} }
 .details { height: ${DETAILS_HEIGHT_POINTS}pt; padding-top: 6pt; border-bottom: 1.5pt solid; }
 .student { display: flex; gap: 4pt; }
 .student::after { content: ''; flex: 1; border-bottom: 0.5pt solid ${lightPalette.borderStrong}; }`;

@@ -73,7 +73,7 @@ const LEGEND_ITEMS: readonly LegendItem[] = [
   {
     label: 'Cast metal',
     swatch: renderAreaSwatch(
-      `fill="${lightPalette.metalLight}" stroke="${lightPalette.metalOutline}"`,
+      `fill="${lightPalette.metalDark}" stroke="${lightPalette.metalOutline}"`,
     ),
     isDrawn: ({ components }) => components.length > 0,
   },

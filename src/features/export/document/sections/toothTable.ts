@@ -30,32 +30,30 @@ const SOURCE_LABELS: Record<ComponentSource, string> = {
   manual: 'Placed by hand',
 };
 
-const MARKER_SIZE_POINTS = 4.5;
-const MARKER_GAP_POINTS = 3;
+/** The markers differ in shape and fill, so that they are distinct in greyscale. */
+const SOURCE_MARKERS: Record<ComponentSource, string> = {
+  auto: `<circle cx="3" cy="3" r="2" fill="none" stroke="${lightPalette.textSecondary}" stroke-width="0.7"/>`,
+  manual: `<rect x="0.7" y="0.7" width="4.6" height="4.6" fill="${lightPalette.text}"/>`,
+};
+
+const MARKER_SIZE_POINTS = 5.5;
+const MARKER_GAP_POINTS = 2;
 const ENTRY_GAP_POINTS = 6;
 const TABLE_FOOTER_HEIGHT_POINTS = 15;
 
-// The markers differ in shape and fill, so that they are distinct in greyscale.
 export const TOOTH_TABLE_CSS = `
 tbody th { white-space: nowrap; }
 .entries { display: flex; flex-wrap: wrap; column-gap: ${ENTRY_GAP_POINTS}pt; }
-.marker {
-  display: inline-block;
-  width: ${MARKER_SIZE_POINTS}pt;
-  height: ${MARKER_SIZE_POINTS}pt;
-  margin-right: ${MARKER_GAP_POINTS}pt;
-  vertical-align: 0.6pt;
-}
-.marker.auto { border: 0.7pt solid ${lightPalette.textSecondary}; border-radius: 50%; }
-.marker.manual { background: ${lightPalette.text}; }
+.marker { width: ${MARKER_SIZE_POINTS}pt; height: ${MARKER_SIZE_POINTS}pt; margin-right: ${MARKER_GAP_POINTS}pt; }
 .table-footer { display: flex; align-items: flex-end; gap: 10pt; height: ${TABLE_FOOTER_HEIGHT_POINTS}pt; }
 .major-connector { display: flex; flex-grow: 1; gap: ${ENTRY_GAP_POINTS}pt; }`;
 
+function renderMarker(source: ComponentSource): string {
+  return `<svg class="marker" viewBox="0 0 6 6" role="img" aria-label="${SOURCE_LABELS[source]}">${SOURCE_MARKERS[source]}</svg>`;
+}
+
 function renderEntry({ text, source }: CellEntry): string {
-  const marker = source
-    ? `<span class="marker ${source}" role="img" aria-label="${SOURCE_LABELS[source]}"></span>`
-    : '';
-  return `<span>${marker}${text}</span>`;
+  return `<span>${source ? renderMarker(source) : ''}${text}</span>`;
 }
 
 function estimateEntryWidth({ text, source }: CellEntry): number {
@@ -84,8 +82,8 @@ function renderTableFooter(components: readonly Component[]): string {
     : { text: 'None' };
   return `<div class="table-footer">
 <p class="major-connector"><b>${COMPONENT_TYPE_LABELS.majorConnector}</b>${renderEntry(connectorEntry)}</p>
-<p class="secondary"><span class="marker auto"></span>${SOURCE_LABELS.auto}</p>
-<p class="secondary"><span class="marker manual"></span>${SOURCE_LABELS.manual}</p>
+<p class="secondary" aria-hidden="true">${renderMarker('auto')}${SOURCE_LABELS.auto}</p>
+<p class="secondary" aria-hidden="true">${renderMarker('manual')}${SOURCE_LABELS.manual}</p>
 </div>`;
 }
 
