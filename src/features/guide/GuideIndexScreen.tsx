@@ -6,8 +6,8 @@ import { Screen, ScreenHeader, SectionHeader } from '../../ui';
 import { getTopicPage } from './content/guidePages';
 import { TOPIC_TABLE, type TopicId } from './content/topicTable';
 import { CLOSE_UP_ASPECT_RATIO } from './parts/Drawing';
-import { TopicList } from './parts/PageLinks';
 import { TileGrid } from './parts/Tiles';
+import { TopicList } from './parts/TopicList';
 import { TopicThumbnail } from './parts/TopicThumbnail';
 
 const INTERACTIVE_TOPIC_IDS: readonly TopicId[] = ['fulcrum-line', 'undercut'];

@@ -15,7 +15,7 @@ import { GlossaryPage } from './pages/GlossaryPage';
 import { MinorConnectorsPage } from './pages/MinorConnectorsPage';
 import { MistakeFigure } from './pages/MistakeFigure';
 import { ClaspsPage, MajorConnectorsPage, RestsPage } from './pages/overviewPages';
-import { TopicList } from './parts/PageLinks';
+import { TopicList } from './parts/TopicList';
 import { UndercutPage } from './undercut/UndercutPage';
 
 const TOPIC_CONTENT: Record<TopicId, ReactElement> = {
@@ -42,13 +42,8 @@ export function GuidePageScreen({ page, ruleId }: GuidePageScreenProps): ReactEl
   return (
     <Screen
       scrollable
-      header={
-        <ScreenHeader
-          title={ruleId ? 'Learn more' : page.title}
-          subtitle="Guide"
-          onBack={router.back}
-        />
-      }
+      contentStyle={styles.content}
+      header={<ScreenHeader title={ruleId ? 'Learn more' : page.title} onBack={router.back} />}
     >
       {ruleId && (
         <>
@@ -67,5 +62,6 @@ export function GuidePageScreen({ page, ruleId }: GuidePageScreenProps): ReactEl
 }
 
 const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xs },
   pageTitle: { marginTop: spacing.md, paddingHorizontal: spacing.xs },
 });

@@ -11,8 +11,8 @@ export interface Fact {
 }
 
 const ARM_LABELS: Record<ClaspDefinition['retentiveArm'], string> = {
-  circumferential: 'Cast, around the tooth',
-  bar: 'Cast bar, from the gum',
+  circumferential: 'Cast, encircling',
+  bar: 'Cast bar',
   wroughtWire: 'Wrought wire',
 };
 

@@ -10,7 +10,7 @@ export interface Note {
 export const CLASS_NOTES: Record<KennedyClass, Note> = {
   I: {
     title: 'A free end on both sides',
-    text: 'No tooth stands behind either saddle, so the teeth and the ridges share the load. The ridges give more than the teeth do, and the denture rotates.',
+    text: 'No tooth stands behind either saddle, so the teeth and the ridges share the load. The ridges yield more than the teeth do, and the denture rotates.',
   },
   II: {
     title: 'A free end on one side',
@@ -29,7 +29,7 @@ export const CLASS_NOTES: Record<KennedyClass, Note> = {
 export const PLACEMENT_CLASS_NOTES: Record<KennedyClass, Note> = {
   I: {
     title: 'One beside each free end',
-    text: 'Both clasps lie on the fulcrum line, where the framework moves least.',
+    text: 'Both clasps lie close to the fulcrum line, where the framework moves least.',
   },
   II: {
     title: 'Beside the free end, and far back opposite',
@@ -189,5 +189,9 @@ export const UNDERCUT_NOTES: readonly Note[] = [
   {
     title: 'Flexibility sets the limit',
     text: 'A longer arm flexes more, which is why a molar can take a deeper cast tip than a premolar. Wrought wire flexes most.',
+  },
+  {
+    title: 'Depth picks only the material',
+    text: 'The type of clasp depends on where the undercut lies and on whether the tooth borders a free end.',
   },
 ];

@@ -6,7 +6,7 @@ interface TopicDefinition {
 /** Each key is the last segment of the page's path. */
 export const TOPIC_TABLE = {
   'fulcrum-line': { title: 'Fulcrum line', summary: 'Lift a saddle and see what stops it' },
-  undercut: { title: 'Undercut', summary: 'Match the clasp to the depth' },
+  undercut: { title: 'Undercut', summary: 'Change the depth, then pick the arm' },
   classes: { title: 'Kennedy classes', summary: 'Four patterns of missing teeth' },
   applegate: { title: 'Applegate’s rules', summary: 'How to classify any arch' },
   rests: { title: 'Rests', summary: 'Support from the teeth' },
@@ -16,7 +16,7 @@ export const TOPIC_TABLE = {
     title: 'Minor connectors and meshwork',
     summary: 'Joining everything else',
   },
-  'clasp-choice': { title: 'Choosing a clasp', summary: 'From abutment and undercut to clasp' },
+  'clasp-choice': { title: 'Choosing a clasp', summary: 'Four questions to ask' },
   'clasp-placement': { title: 'Where to put clasps', summary: 'How many, and on which teeth' },
   glossary: { title: 'Glossary', summary: 'The terms in plain words' },
 } as const satisfies Record<string, TopicDefinition>;

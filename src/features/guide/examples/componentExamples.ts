@@ -76,4 +76,7 @@ export const MAJOR_CONNECTOR_EXAMPLES: Record<MajorConnectorType, ExampleDefinit
   horseshoe: { ...UPPER_CLASS_IV, edits: [createAddition('majorConnector', 'horseshoe')] },
 };
 
-export const MESHWORK_EXAMPLE: ExampleDefinition = { ...LOWER_CLASS_I, closeUp: [35, 36] };
+export const MESHWORK_EXAMPLE: ExampleDefinition = {
+  ...SITUATION_EXAMPLES.spanAdjacent,
+  closeUp: [35, 36],
+};

@@ -7,7 +7,7 @@ const CLASP_TIP = { x: 1.9, y: 5.4 };
 /** From the seated clasp tip up to the survey line. */
 const CLASP_RELEASE_RISE_MM = 2.2;
 
-const STICKY_FOOD_LEVEL = 1;
+const SOFT_PULL_LEVEL = 1;
 const HARD_PULL_LEVEL = 2;
 
 /** Returns the millimetres by which `point` moves away from the tissue. */
@@ -18,12 +18,12 @@ function calculateRise(point: Point, hasIndirectRetainer: boolean, pullLevel: nu
 }
 
 describe('without an indirect retainer', () => {
-  it('lifts the saddle under sticky food', () => {
-    expect(calculateRise(SADDLE_END, false, STICKY_FOOD_LEVEL)).toBeGreaterThan(4);
+  it('lifts the saddle under a soft pull', () => {
+    expect(calculateRise(SADDLE_END, false, SOFT_PULL_LEVEL)).toBeGreaterThan(4);
   });
 
   it('moves the front of the bar towards the tissue', () => {
-    expect(calculateRise(BAR_FRONT, false, STICKY_FOOD_LEVEL)).toBeLessThan(-2);
+    expect(calculateRise(BAR_FRONT, false, SOFT_PULL_LEVEL)).toBeLessThan(-2);
   });
 
   it('leaves the clasp tip in its undercut under a hard pull', () => {
@@ -32,8 +32,8 @@ describe('without an indirect retainer', () => {
 });
 
 describe('with an indirect retainer', () => {
-  it('keeps the saddle down under sticky food', () => {
-    expect(calculateRise(SADDLE_END, true, STICKY_FOOD_LEVEL)).toBeLessThan(0.5);
+  it('keeps the saddle down under a soft pull', () => {
+    expect(calculateRise(SADDLE_END, true, SOFT_PULL_LEVEL)).toBeLessThan(0.5);
   });
 
   it('keeps the retainer in its seat under a hard pull', () => {

@@ -2,7 +2,7 @@ import type { Point } from '../../../domain';
 import type { Note } from '../content/notes';
 
 /** The index is the pull level. During a drag, the pull takes the values in between. */
-export const PULL_LABELS = ['At rest', 'Sticky food', 'Hard pull'] as const;
+export const PULL_LABELS = ['Seated', 'Soft pull', 'Hard pull'] as const;
 export const MAX_PULL_LEVEL = PULL_LABELS.length - 1;
 
 /** Side-view coordinates of the rest on the fulcrum line, and of the indirect retainer. */

@@ -18,7 +18,7 @@ import { CINGULUM_REST_POINT, MESIAL_REST_POINT } from './fulcrumMechanics';
 // Half of a mandible, cut at the midline and seen from the tongue. The origin is on the occlusal
 // plane, above the contact between the premolars. Units are millimetres.
 
-export const FULCRUM_VIEW_BOX: Box = { x: -31, y: -17, width: 70, height: 45 };
+export const FULCRUM_VIEW_BOX: Box = { x: -31, y: -18.5, width: 70, height: 45 };
 
 /** Centre of the drag handle. */
 export const HANDLE_POINT = { x: 25.5, y: -5.2 } as const;

@@ -1,9 +1,11 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CLASP_SELECTION_TABLE, formatComponentTitle } from '../../../domain';
-import { SectionHeader, SegmentedChoice, spacing, Text } from '../../../ui';
+import { Button, SectionHeader, SegmentedChoice, spacing, Text } from '../../../ui';
 import { useNotation } from '../../settings';
+import { getClaspPage } from '../content/guidePages';
 import { CLASP_CHOICE_NOTES } from '../content/notes';
 import { buildExample } from '../examples/buildExample';
 import { SITUATION_EXAMPLES, type ClaspSituation } from '../examples/componentExamples';
@@ -13,12 +15,14 @@ import {
   listSituations,
   type ClaspedRole,
 } from '../examples/shownComponents';
+import { openPage } from '../openPage';
 import { DrawingFrame, ExampleChart } from '../parts/Drawing';
 import { Figure } from '../parts/Figure';
 import { Introduction, NoteList } from '../parts/Notes';
-import { ClaspLinks } from '../parts/PageLinks';
 
 const CLOSE_UP_WIDTH_POINTS = 104;
+/** At a font scale of 1. With less room, the text moves below the close-up. */
+const MIN_TEXT_WIDTH_POINTS = 120;
 
 const ROLE_OPTIONS = [
   { value: 'terminal', label: 'Free end' },
@@ -27,7 +31,9 @@ const ROLE_OPTIONS = [
 
 function SituationFigure({ situationKey }: { situationKey: ClaspSituation }): ReactElement {
   const notation = useNotation();
+  const { fontScale } = useWindowDimensions();
   const { situation, claspType, reason } = CLASP_SELECTION_TABLE[situationKey];
+  const claspPage = getClaspPage(claspType);
   const example = buildExample(SITUATION_EXAMPLES[situationKey]);
   const clasp = getShownComponent(example, 'clasp');
   const alternatives = listAcceptedAlternatives(example, clasp, notation);
@@ -41,11 +47,18 @@ function SituationFigure({ situationKey }: { situationKey: ClaspSituation }): Re
             showUndercuts
           />
         </DrawingFrame>
-        <View style={styles.choice}>
+        <View style={[styles.choice, { flexBasis: MIN_TEXT_WIDTH_POINTS * fontScale }]}>
           <Text role="heading" variant="calloutStrong">
             {situation}
           </Text>
-          <ClaspLinks claspTypes={[claspType]} />
+          <Button
+            label={claspPage.title}
+            variant="tonal"
+            size="compact"
+            icon={ChevronRight}
+            iconPosition="trailing"
+            onPress={() => openPage(claspPage)}
+          />
         </View>
       </View>
       <Text variant="callout" color="textSecondary">
@@ -81,7 +94,7 @@ export function ClaspChoicePage(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   closeUp: { width: CLOSE_UP_WIDTH_POINTS },
-  choice: { flex: 1, gap: spacing.sm },
+  choice: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: spacing.sm },
 });

@@ -4,12 +4,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  CLINICAL_CONDITION_TABLE,
   formatComponentTitle,
   formatUndercutDepth,
   getKennedyLabel,
   getTooth,
-  listActiveConditions,
   UNDERCUT_LABELS,
   type ToothState,
 } from '../../../domain';
@@ -20,7 +18,7 @@ import type { ComponentPage } from '../content/guidePages';
 import { buildExample } from '../examples/buildExample';
 import { getShownComponent } from '../examples/shownComponents';
 import { CLOSE_UP_ASPECT_RATIO, DrawingFrame, ExampleChart, NumberedChart } from '../parts/Drawing';
-import { BadgeRow, Figure } from '../parts/Figure';
+import { BadgeRow, ConditionBadges, Figure } from '../parts/Figure';
 import { Introduction, NoteCard } from '../parts/Notes';
 
 function UndercutBadge({ tooth }: { tooth: ToothState }): ReactElement {
@@ -56,9 +54,7 @@ function ComponentFigure({ page }: { page: ComponentPage }): ReactElement {
           component.toothPositions.map((position) => (
             <UndercutBadge key={position} tooth={getTooth(dentition, position)} />
           ))}
-        {listActiveConditions(dentition).map((condition) => (
-          <Badge key={condition} label={CLINICAL_CONDITION_TABLE[condition].label} tone="warning" />
-        ))}
+        <ConditionBadges dentition={dentition} />
       </BadgeRow>
     </Figure>
   );

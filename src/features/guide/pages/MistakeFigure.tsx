@@ -10,7 +10,7 @@ import { getTopicPage } from '../content/guidePages';
 import { RULE_PAGES } from '../content/rulePages';
 import { buildMistake } from '../examples/buildMistake';
 import { CLOSE_UP_ASPECT_RATIO, DrawingFrame, ExampleChart } from '../parts/Drawing';
-import { Caption, Figure } from '../parts/Figure';
+import { Caption, ConditionBadges, Figure } from '../parts/Figure';
 
 /** A worked example of one rule: a design that breaks it, the check's finding, and the fix. */
 export function MistakeFigure({ ruleId }: { ruleId: RuleId }): ReactElement {
@@ -26,12 +26,13 @@ export function MistakeFigure({ ruleId }: { ruleId: RuleId }): ReactElement {
     <Figure>
       <View>
         <Text variant="captionStrong" color="textSecondary">
-          An example from another case
+          In an example case
         </Text>
         <Text role="heading" variant="heading">
           {RULE_TABLE[ruleId].title}
         </Text>
       </View>
+      <ConditionBadges dentition={example.dentition} />
       <View style={styles.comparison}>
         <View style={styles.panel}>
           <DrawingFrame>

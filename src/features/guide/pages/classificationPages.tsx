@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 
 import {
@@ -51,7 +52,7 @@ export function ClassesPage(): ReactElement {
   return (
     <>
       <Introduction>
-        The class names the pattern of the spaces, and tells you how the denture will be supported.
+        The class names the pattern of spaces, which decides how the denture is supported.
       </Introduction>
       <ClassPicker value={kennedyClass} onChange={setKennedyClass} />
       <ClassFigure definition={CLASS_EXAMPLES[kennedyClass]} {...CLASS_NOTES[kennedyClass]} />
@@ -70,8 +71,7 @@ export function ApplegatePage(): ReactElement {
   return (
     <>
       <Introduction>
-        Eight rules settle which teeth count, which space names the class, and what to call the
-        others.
+        Eight rules settle which teeth count and which space names the class.
       </Introduction>
       {APPLEGATE_EXAMPLES.map((definition, ruleIndex) => {
         const { dentition } = buildExample(definition);
@@ -81,7 +81,7 @@ export function ApplegatePage(): ReactElement {
             key={ruleNumber}
             definition={definition}
             title={`${ruleNumber}. ${rule}`}
-            text={outcome ?? ''}
+            text={compact([outcome, definition.remark]).join(' ')}
           />
         );
       })}

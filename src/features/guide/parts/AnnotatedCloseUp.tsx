@@ -1,4 +1,3 @@
-import { uniqBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -51,14 +50,11 @@ export function AnnotatedCloseUp({ example, componentTypes }: AnnotatedCloseUpPr
   const styles = useStyles();
   const notation = useNotation();
   const { dentition, components, closeUpPositions = [] } = example;
-  const anchors = uniqBy(
-    listComponentAnchors(buildScene(dentition, components)).filter(
-      ({ component, position }) =>
-        componentTypes.includes(component.type) &&
-        position !== null &&
-        closeUpPositions.includes(position),
-    ),
-    ({ component }) => component,
+  const anchors = listComponentAnchors(buildScene(dentition, components)).filter(
+    ({ component, position }) =>
+      componentTypes.includes(component.type) &&
+      position !== null &&
+      closeUpPositions.includes(position),
   );
   return (
     <>

@@ -59,7 +59,7 @@ export function NoteCard({ title, text, tone, icon }: NoteCardProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  introduction: { paddingHorizontal: spacing.xs },
+  introduction: { marginBottom: spacing.xs, paddingHorizontal: spacing.xs },
   card: { gap: spacing.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },

@@ -6,8 +6,8 @@ import { CHART_ASPECT_RATIO } from '../../../chart';
 import { MAX_FIXED_BAR_FONT_SCALE, PressableCard, spacing, Text } from '../../../ui';
 import type { ComponentPage, GuidePage } from '../content/guidePages';
 import { buildExample } from '../examples/buildExample';
+import { openPage } from '../openPage';
 import { DrawingFrame, ExampleChart } from './Drawing';
-import { openPage } from './PageLinks';
 
 interface Tile {
   readonly page: GuidePage;

@@ -18,7 +18,7 @@ import { drawUndercutOverview } from '../undercut/undercutShapes';
 import { DrawingFrame, ExampleChart } from './Drawing';
 
 const FULCRUM_THUMBNAIL_BOX: Box = { x: -11, y: -8, width: 30, height: 30 };
-const UNDERCUT_THUMBNAIL_BOX: Box = { x: -1.5, y: 2, width: 38, height: 38 };
+const UNDERCUT_THUMBNAIL_BOX: Box = { x: 0, y: 7, width: 35, height: 25 };
 
 const THUMBNAIL_EXAMPLES = {
   classes: CLASS_EXAMPLES.I,

@@ -4,14 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SceneSvg } from '../../../chart';
-import {
-  CLASP_TABLE,
-  formatToothNumber,
-  formatUndercutDepth,
-  GAUGE_DEPTHS,
-  type GaugeDepth,
-} from '../../../domain';
+import { CLASP_TABLE, formatToothNumber, type GaugeDepth } from '../../../domain';
 import {
   Badge,
   Card,
@@ -23,22 +16,11 @@ import {
 } from '../../../ui';
 import { useNotation } from '../../settings';
 import { UNDERCUT_NOTES } from '../content/notes';
-import { DrawingFrame } from '../parts/Drawing';
 import { Introduction, NoteList } from '../parts/Notes';
 import type { PosteriorTooth } from '../sideView/toothProfiles';
-import {
-  assessDepth,
-  formatDepthInInches,
-  getAbutmentPosition,
-  type ArmAssessment,
-} from './depthSuitability';
-import {
-  drawOverviewLabels,
-  drawUndercutDetail,
-  drawUndercutOverview,
-  UNDERCUT_VIEW_BOX,
-  type ClaspedTooth,
-} from './undercutShapes';
+import { DepthPicker } from './DepthPicker';
+import { assessDepth, getAbutmentPosition, type ArmAssessment } from './depthSuitability';
+import { UndercutSideView } from './UndercutSideView';
 
 const TOOTH_OPTIONS = [
   { value: 'premolar', label: 'Premolar' },
@@ -54,29 +36,6 @@ const VERDICTS = {
 function getVerdict({ finding }: ArmAssessment): (typeof VERDICTS)[keyof typeof VERDICTS] {
   if (!finding) return VERDICTS.suitable;
   return finding.severity === 'tip' ? VERDICTS.marginal : VERDICTS.unsuitable;
-}
-
-function UndercutSideView(claspedTooth: ClaspedTooth): ReactElement {
-  const { tooth, depth, isCastArm } = claspedTooth;
-  const arm = isCastArm ? 'a cast arm' : 'a wrought wire';
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Side view of a ${tooth} with the tip of ${arm} in ${formatUndercutDepth(depth)} of undercut`}
-      style={styles.panels}
-    >
-      <DrawingFrame style={styles.panel}>
-        <SceneSvg
-          viewBox={UNDERCUT_VIEW_BOX}
-          groups={[drawUndercutOverview(claspedTooth), drawOverviewLabels()]}
-        />
-      </DrawingFrame>
-      <DrawingFrame style={styles.panel}>
-        <SceneSvg viewBox={UNDERCUT_VIEW_BOX} groups={[drawUndercutDetail(claspedTooth)]} />
-      </DrawingFrame>
-    </View>
-  );
 }
 
 function ArmRow({ title, assessment }: { title: string; assessment: ArmAssessment }): ReactElement {
@@ -106,10 +65,6 @@ export function UndercutPage(): ReactElement {
     value,
     label: `${label} ${formatToothNumber('mandibular', getAbutmentPosition(value), notation)}`,
   }));
-  const depthOptions = GAUGE_DEPTHS.map((value) => ({
-    value,
-    label: `${formatUndercutDepth(value)}\n${formatDepthInInches(value)}`,
-  }));
 
   return (
     <>
@@ -118,12 +73,7 @@ export function UndercutPage(): ReactElement {
       </Introduction>
       <Card style={styles.model}>
         <UndercutSideView tooth={tooth} depth={depth} isCastArm={!cast.finding} />
-        <SegmentedChoice
-          label="Undercut depth"
-          options={depthOptions}
-          value={depth}
-          onChange={setDepth}
-        />
+        <DepthPicker value={depth} onChange={setDepth} />
         <SegmentedChoice label="Tooth" options={toothOptions} value={tooth} onChange={setTooth} />
       </Card>
       <ListGroup>
@@ -137,8 +87,6 @@ export function UndercutPage(): ReactElement {
 
 const styles = StyleSheet.create({
   model: { gap: spacing.sm, padding: spacing.sm },
-  panels: { flexDirection: 'row', gap: spacing.sm },
-  panel: { flex: 1, aspectRatio: UNDERCUT_VIEW_BOX.width / UNDERCUT_VIEW_BOX.height },
   armRow: { gap: spacing.xs, paddingVertical: spacing.md },
   armHeading: {
     flexDirection: 'row',

@@ -17,6 +17,10 @@ describe('assessDepth', () => {
     );
   });
 
+  it('omits the ring clasp on a premolar', () => {
+    expect(assessDepth('premolar', 0.25, 'FDI').cast.claspTypes).not.toContain('ring');
+  });
+
   it('lists only the combination clasp under wrought wire', () => {
     expect(assessDepth('molar', 0.5, 'FDI').wire.claspTypes).toEqual(['combination']);
   });

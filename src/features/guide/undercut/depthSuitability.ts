@@ -48,12 +48,21 @@ export function assessDepth(
     undercutDepth: depth,
   });
 
-  function assessClaspTypes(claspTypes: readonly ClaspType[]): ArmAssessment {
-    const clasp = createComponent('clasp', positions, claspTypes[0], 'manual');
-    const findings = collectFindings(dentition, [clasp], notation);
-    return { claspTypes, finding: findings.find(({ ruleId }) => DEPTH_RULE_IDS.includes(ruleId)) };
+  function findViolation(claspType: ClaspType, ruleIds: readonly RuleId[]): Finding | undefined {
+    const clasp = createComponent('clasp', positions, claspType, 'manual');
+    return collectFindings(dentition, [clasp], notation).find(({ ruleId }) =>
+      ruleIds.includes(ruleId),
+    );
   }
 
-  const [castTypes, wireTypes] = partition(CLASP_TYPES, isCastClasp);
+  /** The depth rules depend only on the material, so the first type represents the group. */
+  function assessClaspTypes(claspTypes: readonly ClaspType[]): ArmAssessment {
+    return { claspTypes, finding: findViolation(claspTypes[0], DEPTH_RULE_IDS) };
+  }
+
+  const applicableTypes = CLASP_TYPES.filter(
+    (claspType) => !findViolation(claspType, ['ring-clasp-not-molar']),
+  );
+  const [castTypes, wireTypes] = partition(applicableTypes, isCastClasp);
   return { cast: assessClaspTypes(castTypes), wire: assessClaspTypes(wireTypes) };
 }

@@ -64,7 +64,7 @@ function drawSurveyedCrown(tooth: PosteriorTooth, transform: Transform, dipMm: n
   const surveyCurve = `Q${control.x} ${control.y} ${distalEnd.x} ${distalEnd.y}`;
   return [
     ...drawCrown({ ...TOOTH_PROFILES[tooth], grooves: [] }, transform),
-    { path: `${formatOpenSpline(border)}${surveyCurve}Z`, fill: 'undercut', fillOpacity: 0.3 },
+    { path: `${formatOpenSpline(border)}${surveyCurve}Z`, fill: 'undercutZone', fillOpacity: 0.3 },
     {
       path: `M${mesialEnd.x} ${mesialEnd.y}${surveyCurve}`,
       stroke: 'metalOutline',
@@ -131,11 +131,11 @@ export function drawUndercutDetail({ tooth, depth, isCastArm }: ClaspedTooth): S
     ...(isCastArm ? drawCasting([tipSection]) : [drawWire(tipSection)]),
     ...mergePaths(
       gaugePoints.map((point) => formatCircle(point, 0.45)),
-      { fill: 'undercut' },
+      { fill: 'undercutZone' },
     ),
     {
       path: `M${rodX} ${tip.y + 3.4}v2m0 -1H${tip.x}m0 1V${tip.y}`,
-      stroke: 'undercut',
+      stroke: 'undercutZone',
       strokeWidth: 0.4,
     },
     drawLabel('Survey line', { x: 25, y: DETAIL_CONTACT_POINT.y - 1.3 }, 'metalOutline'),
