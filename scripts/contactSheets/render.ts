@@ -1,4 +1,4 @@
-// Usage: npm run contact-sheets -- [name filter, such as "clasps-dark"]
+// Usage: npm run contact-sheets -- [name pattern, such as "clasps-dark"]
 
 import { chromium } from '@playwright/test';
 import { chunk } from 'es-toolkit/array';
@@ -32,13 +32,13 @@ function renderPage(cells: readonly Cell[], palette: Palette) {
     ${cells.map((cell, index) => renderCell(cell, palette, index)).join('')}</body>`;
 }
 
-async function renderSheets(nameFilter: string) {
+async function renderSheets(namePattern: string) {
   const browser = await chromium.launch(chromiumLaunchOptions);
   const page = await browser.newPage({ viewport: { width: PAGE_WIDTH_PIXELS, height: 600 } });
   for (const [sheetName, listCells] of Object.entries(SHEETS)) {
     for (const [paletteName, palette] of Object.entries(PALETTES)) {
       const name = `${sheetName}-${paletteName}`;
-      if (!new RegExp(nameFilter).test(name)) continue;
+      if (!new RegExp(namePattern).test(name)) continue;
       for (const [pageIndex, cells] of chunk(listCells(), CELLS_PER_PAGE).entries()) {
         const path = `${OUTPUT_DIRECTORY}/${name}-${pageIndex + 1}.png`;
         await page.setContent(renderPage(cells, palette));

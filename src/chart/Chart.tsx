@@ -6,7 +6,7 @@ import { buildScene, listShapeGroups, type SceneOptions } from './scene/buildSce
 import { CHART_ASPECT_RATIO, getCloseUpViewBox } from './scene/viewBoxes';
 import { SceneSvg } from './SceneSvg';
 
-export interface ChartProps extends SceneOptions {
+export interface ChartProps extends Omit<SceneOptions, 'visibleBox'> {
   readonly dentition: Dentition;
   readonly components?: readonly Component[];
   /** Null hides a decorative chart from screen readers. */
@@ -29,12 +29,13 @@ export const Chart = memo(function Chart({
   style,
   ...options
 }: ChartProps): ReactElement {
-  const scene = buildScene(dentition, components, options);
-  const viewBox = closeUpPositions
-    ? getCloseUpViewBox(dentition.arch, closeUpPositions, aspectRatio)
-    : scene.viewBox;
   const { height, flex } = StyleSheet.flatten([style]);
   const hasOwnHeight = height !== undefined || flex !== undefined;
+  const closeUpBox =
+    closeUpPositions && getCloseUpViewBox(dentition.arch, closeUpPositions, aspectRatio);
+  // A view with its own height can show more than the view box.
+  const visibleBox = hasOwnHeight ? undefined : closeUpBox;
+  const scene = buildScene(dentition, components, { ...options, visibleBox });
   const accessibilityProps: ViewProps =
     label === null
       ? { 'aria-hidden': true }
@@ -44,7 +45,7 @@ export const Chart = memo(function Chart({
       {...accessibilityProps}
       style={[styles.chart, !hasOwnHeight && { width: '100%', aspectRatio }, style]}
     >
-      <SceneSvg viewBox={viewBox} groups={listShapeGroups(scene)} />
+      <SceneSvg viewBox={closeUpBox ?? scene.viewBox} groups={listShapeGroups(scene)} />
     </View>
   );
 });

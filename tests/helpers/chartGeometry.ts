@@ -1,16 +1,11 @@
-import type { Box } from '../../src/chart/scene';
 import type { FrameworkPart } from '../../src/chart/scene/framework/parts';
 import { flattenOutline } from '../../src/chart/scene/geometry/outlines';
-import { getBoundingBox } from '../../src/chart/scene/geometry/points';
+import { getBoundingBox, isInsideBox } from '../../src/chart/scene/geometry/points';
 import { isInsidePolygon, listEdges } from '../../src/chart/scene/geometry/polygons';
 import type { Point } from '../../src/domain';
 
 export function listPartPolygons(part: FrameworkPart) {
   return part.geometry.outlines.map(flattenOutline);
-}
-
-export function isInsideBox(box: Box, { x, y }: Point) {
-  return x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
 }
 
 function areOnOppositeSides([start, end]: readonly Point[], [first, second]: readonly Point[]) {

@@ -73,6 +73,14 @@ it('draws a thumbnail with ten paths', () => {
   expect(listPaths(buildScene(dentition, components, { isThumbnail: true }))).toHaveLength(10);
 });
 
+it('omits the teeth outside the visible box', () => {
+  const visibleBox = { x: -1, y: -1, width: 2, height: 2 };
+
+  const paths = listPaths(buildScene(createDentition('maxillary'), [], { visibleBox }));
+
+  expect(paths.filter((shape) => shape.fill === 'enamelGradient')).toHaveLength(2);
+});
+
 it('anchors an embrasure clasp on both of its teeth', () => {
   const { dentition, components } = buildDesign({ missing: [36, 37] });
 

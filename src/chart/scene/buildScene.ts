@@ -33,6 +33,8 @@ export interface SceneOptions {
   readonly highlights?: readonly ToothHighlight[];
   /** Merges the teeth into three paths at most, and omits fine detail. */
   readonly isThumbnail?: boolean;
+  /** Omits the teeth that lie outside this box. */
+  readonly visibleBox?: Box;
 }
 
 /** Shapes that change together. A layer has the same groups in every scene with equal options. */
@@ -71,7 +73,7 @@ export function buildScene(
   options: SceneOptions = {},
 ): Scene {
   const { arch } = dentition;
-  const { notation, highlights = [] } = options;
+  const { notation, highlights = [], visibleBox = LABELLED_VIEW_BOXES[arch] } = options;
   const analysis = analyzeArch(dentition);
   const parts = buildFrameworkParts(analysis, components);
   const undercutZones = options.showUndercuts ? drawUndercutZones(dentition) : [];
@@ -82,7 +84,7 @@ export function buildScene(
       drawSoftTissue(arch),
       ...(options.isThumbnail
         ? drawThumbnailTeeth(dentition, components)
-        : [drawGingivalMargins(dentition), ...drawTeeth(dentition, components)]),
+        : [drawGingivalMargins(dentition), ...drawTeeth(dentition, components, visibleBox)]),
       undercutZones,
       ...(notation ? drawLabels(dentition, notation, highlights) : []),
     ],

@@ -1,11 +1,13 @@
 import {
   filterComponents,
+  getToothFrame,
   isToothCounted,
   TOOTH_POSITIONS,
   type Arch,
   type Component,
   type Dentition,
 } from '../../../domain';
+import { isInsideBox, type Box } from '../geometry/points';
 import { memoizeByArguments } from '../memoizeByArguments';
 import { mergePaths, type PathShape } from '../shapes';
 import { formatFissures, getCrownPath } from './crowns';
@@ -75,10 +77,15 @@ export function drawGingivalMargins({ arch, teeth }: Dentition): PathShape[] {
 export function drawTeeth(
   dentition: Dentition,
   components: readonly Component[],
+  visibleBox: Box,
 ): (readonly PathShape[])[] {
-  return listAppearances(dentition, components).map((appearance, index) =>
-    getToothShapes(dentition.arch, TOOTH_POSITIONS[index], appearance),
-  );
+  return listAppearances(dentition, components).map((appearance, index) => {
+    const position = TOOTH_POSITIONS[index];
+    const { center, depth } = getToothFrame(dentition.arch, position);
+    return isInsideBox(visibleBox, center, depth)
+      ? getToothShapes(dentition.arch, position, appearance)
+      : [];
+  });
 }
 
 /** Returns one flat-coloured path for each appearance, without fissures. */

@@ -8,7 +8,6 @@ import {
 import {
   countBodies,
   hasSelfIntersection,
-  isInsideBox,
   listPartPolygons,
 } from '../../../../tests/helpers/chartGeometry';
 import { mirrorDentition } from '../../../../tests/helpers/designBuilders';
@@ -25,7 +24,7 @@ import {
 import { lightPalette } from '../../../ui/tokens';
 import { listCrownPoints } from '../anatomy/crowns';
 import { buildScene, type Scene } from '../buildScene';
-import { getDistance } from '../geometry/points';
+import { getDistance, isInsideBox } from '../geometry/points';
 import { isInsidePolygon } from '../geometry/polygons';
 import { getToothNumberBox } from '../overlays/labels';
 import { renderSceneToSvg } from '../renderSceneToSvg';

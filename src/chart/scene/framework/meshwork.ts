@@ -54,8 +54,8 @@ export function getSaddleRange(context: FrameworkContext, positions: readonly nu
   };
 }
 
-/** Outlines a band along the arch. `getEdgePoint` takes 1 for the buccal edge and -1 for the lingual. */
-function traceBand(
+/** Outlines a strip along the arch. `getEdgePoint` takes 1 for the buccal edge and -1 for the lingual. */
+function traceArchStrip(
   arcLengths: readonly number[],
   cornerRadius: number,
   getEdgePoint: (arcLength: number, edgeSign: number) => Point,
@@ -73,7 +73,7 @@ function traceBand(
 function traceHoleRow(arch: Arch, start: number, end: number): Outline[] {
   const margin = LATTICE_BAR_WIDTH_MM / 2;
   return [1, -1].map((columnSign) =>
-    traceBand([start + margin, end - margin], HOLE_RADIUS_MM, (arcLength, edgeSign) => {
+    traceArchStrip([start + margin, end - margin], HOLE_RADIUS_MM, (arcLength, edgeSign) => {
       const outerOffset = getMeshworkHalfWidth(arch, arcLength) - LATTICE_BAR_WIDTH_MM;
       return getArchPoint(arch, arcLength, columnSign * (edgeSign > 0 ? outerOffset : margin));
     }),
@@ -81,7 +81,7 @@ function traceHoleRow(arch: Arch, start: number, end: number): Outline[] {
 }
 
 function traceAcrylicBase(arch: Arch, start: number, end: number): Outline {
-  return traceBand(sampleArcLengths(start, end), FLANGE_RADIUS_MM, (arcLength, edgeSign) =>
+  return traceArchStrip(sampleArcLengths(start, end), FLANGE_RADIUS_MM, (arcLength, edgeSign) =>
     edgeSign > 0
       ? getBuccalPoint(arch, arcLength, BUCCAL_FLANGE_WIDTH_MM)
       : getLingualPoint(arch, arcLength, LINGUAL_FLANGE_WIDTH_MM),
@@ -104,7 +104,11 @@ const getMeshworkGeometry = memoizeByArguments(
     const holes = crossbars
       .slice(1)
       .flatMap((rowEnd, index) => traceHoleRow(arch, crossbars[index], rowEnd));
-    const outline = traceBand(divideRange(start, end, rowCount), CORNER_RADIUS_MM, getEdgePoint);
+    const outline = traceArchStrip(
+      divideRange(start, end, rowCount),
+      CORNER_RADIUS_MM,
+      getEdgePoint,
+    );
     const finishLine = divideRange(
       start + LATTICE_BAR_WIDTH_MM,
       end - LATTICE_BAR_WIDTH_MM,

@@ -15,6 +15,7 @@ import {
 import { traceCrownEdge, type CrownTrack } from '../anatomy/crowns';
 import { getLingualPoint, getProximalArcLength } from '../anatomy/toothRow';
 import { createCorner, createRibbon, createSpindle, type Outline } from '../geometry/outlines';
+import { formatOpenSpline } from '../geometry/paths';
 import { movePoint } from '../geometry/points';
 import { memoizeByArguments } from '../memoizeByArguments';
 import { includesSurface, type FrameworkContext } from './context';
@@ -39,8 +40,12 @@ const NECK_CORNER_RADIUS_MM = 0.3;
 const CINGULUM_PLATE_START_DEGREES = 8;
 const CINGULUM_PLATE_OUTSET_MM = -0.35;
 
-function createGeometry(outlines: readonly Outline[], anchor: Point, sheen = ''): PartGeometry {
-  return { outlines, anchor, paths: { casting: formatCasting(outlines), sheen } };
+function createGeometry(
+  outlines: readonly Outline[],
+  anchor: Point,
+  detailPaths: PartGeometry['paths'] = {},
+): PartGeometry {
+  return { outlines, anchor, paths: { casting: formatCasting(outlines), ...detailPaths } };
 }
 
 function traceStrut(arch: Arch, arcLength: number, start: Point): Outline {
@@ -77,16 +82,16 @@ function tracePlateNeck(
 /** A band that hugs the guide plane, and a neck that joins it to the saddle. */
 const getProximalPlate = memoizeByArguments((arch: Arch, position: number, half: ToothHalf) => {
   const track: CrownTrack = { arch, position, half, face: 'lingual' };
-  const centerline = traceCrownEdge(
-    track,
-    PLATE_BUCCAL_DEGREES,
-    PLATE_LINGUAL_DEGREES,
-    () => PLATE_OUTSET_MM,
-  );
+  const tracePlate = (outsetMm: number): Point[] =>
+    traceCrownEdge(track, PLATE_BUCCAL_DEGREES, PLATE_LINGUAL_DEGREES, () => outsetMm);
+  const centerline = tracePlate(PLATE_OUTSET_MM);
   return createGeometry(
     [createRibbon(centerline, () => PLATE_THICKNESS_MM), tracePlateNeck(track, centerline)],
     centerline[centerline.length - 1],
-    formatCasting([createSpindle(centerline, SHEEN_WIDTH_MM)]),
+    {
+      sheen: formatCasting([createSpindle(centerline, SHEEN_WIDTH_MM)]),
+      finishLine: formatOpenSpline(tracePlate(PLATE_OUTSET_MM + PLATE_THICKNESS_MM / 2)),
+    },
   );
 });
 

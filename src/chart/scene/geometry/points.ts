@@ -54,6 +54,15 @@ export function getBoxCenter({ x, y, width, height }: Box): Point {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+export function isInsideBox(box: Box, { x, y }: Point, margin = 0): boolean {
+  return (
+    x >= box.x - margin &&
+    x <= box.x + box.width + margin &&
+    y >= box.y - margin &&
+    y <= box.y + box.height + margin
+  );
+}
+
 export function getBoundingBox(points: readonly Point[], margin: number): Box {
   const xValues = points.map((point) => point.x);
   const yValues = points.map((point) => point.y);

@@ -7,8 +7,7 @@ import {
 } from '../../../domain';
 import { toneColors, type Tone } from '../../../ui/tokens';
 import { formatCrownRing, getCrownPath } from '../anatomy/crowns';
-import type { FrameworkPart } from '../framework/parts';
-import { formatOutline } from '../geometry/outlines';
+import type { FrameworkPart, PartLayer } from '../framework/parts';
 import { formatCircle } from '../geometry/paths';
 import { memoizeByArguments } from '../memoizeByArguments';
 import { mergePaths, type PathShape } from '../shapes';
@@ -25,7 +24,8 @@ export interface ChartTarget {
 }
 
 const HIGHLIGHT_OUTSET_MM = 1.7;
-const SURFACE_TARGET_RADIUS_MM = 1.15;
+const SURFACE_TARGET_RADIUS_MM = 1.3;
+const SELECTION_LAYERS: readonly PartLayer[] = ['casting', 'wire', 'rest'];
 
 export const drawHighlight = memoizeByArguments(
   (arch: Arch, position: number, tone: Tone): PathShape => ({
@@ -54,11 +54,11 @@ export function drawTargets(arch: Arch, targets: readonly ChartTarget[]): PathSh
 export function drawSelection(parts: readonly FrameworkPart[], component: Component): PathShape[] {
   const paths = parts
     .filter((part) => isSameComponent(part.component, component))
-    .flatMap((part) => part.geometry.outlines.map(formatOutline));
+    .flatMap((part) => SELECTION_LAYERS.map((layer) => part.geometry.paths[layer] ?? ''));
   return mergePaths(paths, {
     fill: 'chartMarker',
     fillOpacity: 0.35,
     stroke: 'chartMarker',
-    strokeWidth: 0.55,
+    strokeWidth: 0.48,
   });
 }

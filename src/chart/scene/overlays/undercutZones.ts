@@ -2,6 +2,7 @@ import {
   getToothFrame,
   getUndercutFace,
   getUndercutHalf,
+  isIncisor,
   isToothCounted,
   type Arch,
   type Dentition,
@@ -11,7 +12,7 @@ import {
 } from '../../../domain';
 import { getCrownEdgePoint, type CrownTrack } from '../anatomy/crowns';
 import { getLingualPoint } from '../anatomy/toothRow';
-import { formatOutline } from '../geometry/outlines';
+import { formatOutline, orientOutline } from '../geometry/outlines';
 import { formatPolyline } from '../geometry/paths';
 import { divideRange, interpolateNumber } from '../geometry/points';
 import { memoizeByArguments } from '../memoizeByArguments';
@@ -24,15 +25,15 @@ interface Undercut {
   readonly depth: UndercutDepth;
 }
 
-const ZONE_START_DEGREES = 15;
+const ZONE_START_DEGREES = 18;
 const ZONE_END_DEGREES = 94;
 /** The crescent is wider than a clasp arm, so that it shows on both sides of one. */
-const ZONE_INSET_MM = 1.75;
-const ZONE_OUTSET_MM = 1.6;
+const ZONE_INSET_MM = 1.95;
+const ZONE_OUTSET_MM = 1.95;
 const TINT_OPACITY = 0.65;
 const HATCH_FRACTIONS = divideRange(0.2, 0.8, 4);
 
-const DEPTH_LABEL_DISTANCE_MM = 3.8;
+const DEPTH_LABEL_DISTANCE_MM = 4.6;
 const DEPTH_LABEL_FONT_SIZE_MM = 2.3;
 const DEPTH_BADGE_HALF_LENGTH_MM = 1.6;
 const DEPTH_BADGE_HEIGHT_MM = 3.2;
@@ -60,16 +61,19 @@ const getZonePaths = memoizeByArguments((arch: Arch, position: number, zone: Und
       maxOutsetMm * 2 * Math.sqrt(fraction * (1 - fraction)),
     );
   const fractions = divideRange(0, 1, 8).slice(1);
-  const area = formatOutline([
+  const outline = [
     ...fractions.map((fraction) => getCrescentPoint(fraction, ZONE_OUTSET_MM)),
     ...fractions.map((fraction) => getCrescentPoint(1 - fraction, -ZONE_INSET_MM)),
-  ]);
+  ];
   const hatchLines = HATCH_FRACTIONS.map((fraction) =>
     formatPolyline(
       [-ZONE_INSET_MM, ZONE_OUTSET_MM].map((outset) => getCrescentPoint(fraction, outset * 0.75)),
     ),
   );
-  return { area, hatching: hatchLines.join('') };
+  return {
+    area: formatOutline(orientOutline(outline, 'clockwise')),
+    hatching: hatchLines.join(''),
+  };
 });
 
 /** Hatching keeps the zones distinct from metal in a greyscale print. */
@@ -94,26 +98,32 @@ export function drawUndercutTint(zones: readonly PathShape[]): PathShape[] {
   return zones.map((shape) => ({ fillOpacity: TINT_OPACITY, ...shape }));
 }
 
+/** Lingual of the incisors the arch is too narrow for a row of badges. */
+function getDepthBadgeCenter(arch: Arch, position: number): Point {
+  const { arcLength, center } = getToothFrame(arch, position);
+  return isIncisor(position) ? center : getLingualPoint(arch, arcLength, DEPTH_LABEL_DISTANCE_MM);
+}
+
 export function drawUndercutDepths(dentition: Dentition): Shape[] {
-  const { arch } = dentition;
-  return listUndercuts(dentition).flatMap(({ position, depth }): Shape[] => {
-    const { arcLength } = getToothFrame(arch, position);
-    const { x, y } = getLingualPoint(arch, arcLength, DEPTH_LABEL_DISTANCE_MM);
-    const badgeEnds = [
+  const badges = listUndercuts(dentition).map(({ position, depth }) => ({
+    text: depth.toFixed(2),
+    center: getDepthBadgeCenter(dentition.arch, position),
+  }));
+  // A short line with round caps draws as a pill.
+  const backgrounds = badges.map(({ center: { x, y } }) =>
+    formatPolyline([
       { x: x - DEPTH_BADGE_HALF_LENGTH_MM, y },
       { x: x + DEPTH_BADGE_HALF_LENGTH_MM, y },
-    ];
-    return [
-      {
-        path: formatPolyline(badgeEnds),
-        stroke: 'undercutContainer',
-        strokeWidth: DEPTH_BADGE_HEIGHT_MM,
-      },
-      drawCenteredText(
-        depth.toFixed(2),
-        { x, y },
-        { fontSize: DEPTH_LABEL_FONT_SIZE_MM, fontWeight: 'bold', fill: 'onUndercutContainer' },
-      ),
-    ];
-  });
+    ]),
+  );
+  return [
+    ...mergePaths(backgrounds, { stroke: 'undercutContainer', strokeWidth: DEPTH_BADGE_HEIGHT_MM }),
+    ...badges.map(({ text, center }) =>
+      drawCenteredText(text, center, {
+        fontSize: DEPTH_LABEL_FONT_SIZE_MM,
+        fontWeight: 'bold',
+        fill: 'onUndercutContainer',
+      }),
+    ),
+  ];
 }
