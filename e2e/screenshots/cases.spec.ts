@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { createDesign } from '../../src/domain';
 import { buildBlankDesign, buildDesign } from '../../tests/helpers/designBuilders';
 import {

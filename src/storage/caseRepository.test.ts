@@ -105,6 +105,19 @@ describe('listCaseSummaries', () => {
     expect(await listStoredNames(database)).toEqual(['Edited', 'Newer', 'Older']);
   });
 
+  it('reuses the previous summary of an unchanged case only', async () => {
+    const database = openTestDatabase();
+    await storeCase(database, { name: 'Unchanged', createdAt: 1 });
+    const dentalCase = await storeCase(database, { createdAt: 2 });
+    const previousSummaries = await unwrapResult(listCaseSummaries(database));
+    await saveCase(database, { ...dentalCase, name: 'Renamed' });
+
+    const summaries = await unwrapResult(listCaseSummaries(database, previousSummaries));
+
+    expect(summaries[0].name).toBe('Renamed');
+    expect(summaries[1]).toBe(previousSummaries[1]);
+  });
+
   it.each([
     ['Kennedy class: none', { missing: [] }],
     ['Class II, modification 1', { missing: [36, 37, 45] }],

@@ -17,7 +17,7 @@ import {
 } from './rows';
 import { TABLES } from './schema';
 
-export const MAX_CASE_COUNT = 500;
+const MAX_CASE_COUNT = 500;
 
 const CASE_TABLES = [TABLES.cases, TABLES.toothStates, TABLES.components];
 
@@ -54,10 +54,21 @@ function writeCase(
   });
 }
 
-/** Lists all cases, last edited first, with one query that reads no tooth or component row. */
-export function listCaseSummaries(database: Database): ResultAsync<CaseSummary[], StorageError> {
+/**
+ * Lists all cases, last edited first, with one query that reads no tooth or component row.
+ * An unchanged case keeps its object from `previousSummaries` and is not validated again.
+ */
+export function listCaseSummaries(
+  database: Database,
+  previousSummaries: readonly CaseSummary[] = [],
+): ResultAsync<CaseSummary[], StorageError> {
+  const summariesByRevision = new Map(
+    previousSummaries.map((summary) => [summary.revision, summary]),
+  );
   return readRows(database, TABLES.cases).map((rows) =>
-    rows.map(decodeCaseSummary).sort((first, second) => second.updatedAt - first.updatedAt),
+    rows
+      .map((row) => summariesByRevision.get(row.id) ?? decodeCaseSummary(row))
+      .sort((first, second) => second.updatedAt - first.updatedAt),
   );
 }
 
@@ -65,7 +76,15 @@ export function observeCaseSummaries(
   database: Database,
   listener: ResultListener<CaseSummary[]>,
 ): Unsubscribe {
-  return observeTable(database, TABLES.cases, listCaseSummaries, listener);
+  let latestSummaries: CaseSummary[] = [];
+
+  function refreshSummaries(): ResultAsync<CaseSummary[], StorageError> {
+    return listCaseSummaries(database, latestSummaries).andTee((summaries) => {
+      latestSummaries = summaries;
+    });
+  }
+
+  return observeTable(database, TABLES.cases, refreshSummaries, listener);
 }
 
 /** Maps each stored ID among `caseIds` to its case, or to null if the case is unreadable. */

@@ -14,7 +14,7 @@ import {
 import { booleanColumnSchema, jsonColumnSchema } from './columnSchemas';
 import type { NewRow, StoredRow } from './rows';
 
-export interface CaseRows<Row> {
+interface CaseRows<Row> {
   readonly caseRow: Row;
   readonly toothRows: readonly Row[];
   readonly componentRows: readonly Row[];
@@ -22,14 +22,14 @@ export interface CaseRows<Row> {
 
 interface BaseCaseSummary {
   readonly id: string;
-  /** Changes with every save of the case. */
+  /** The ID of the `cases` row, which changes with every save. */
   readonly revision: string;
   /** Empty if the stored name is invalid. */
   readonly name: string;
   readonly updatedAt: number;
 }
 
-export interface ReadableCaseSummary extends BaseCaseSummary {
+interface ReadableCaseSummary extends BaseCaseSummary {
   readonly isReadable: true;
   readonly arch: Arch;
   readonly hasKennedyClass: boolean;

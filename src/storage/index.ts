@@ -1,7 +1,7 @@
 export type { Database } from '@nozbe/watermelondb';
 
 export * from './caseRepository';
-export type { CaseSummary, ReadableCaseSummary } from './caseRows';
+export type { CaseSummary } from './caseRows';
 export { createDatabase } from './database';
 export { migrations } from './migrations';
 export type { StorageError } from './rows';

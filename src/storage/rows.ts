@@ -14,7 +14,7 @@ export type StoredRow = Readonly<{ id: string } & Record<string, unknown>>;
 
 export type NewRow = Readonly<Record<string, string | number | boolean>>;
 
-export interface RowReplacement {
+interface RowReplacement {
   readonly table: Table;
   /** Selects the rows to delete. An empty array selects the whole table. */
   readonly where: readonly Q.Clause[];

@@ -1,4 +1,4 @@
-export { getCaseErrorMessage, type CaseError } from './caseErrors';
+export { getCaseErrorMessage } from './caseErrors';
 export { openDesigner } from './caseNavigation';
 export { CaseDraftBoundary } from './drafts/CaseDraftBoundary';
 export { CaseDraftProvider, useCaseActions } from './drafts/CaseDraftProvider';

@@ -30,7 +30,7 @@ interface ReadyDraftState {
 
 export type UnavailableDraftStatus = 'loading' | LoadCaseError['type'];
 
-export type DraftState = ReadyDraftState | { readonly status: UnavailableDraftStatus };
+type DraftState = ReadyDraftState | { readonly status: UnavailableDraftStatus };
 
 const LOADING_STATE: DraftState = { status: 'loading' };
 

@@ -16,8 +16,6 @@ export interface CaseDraft {
   readonly updateDesign: (design: Design) => void;
   readonly undo: () => void;
   readonly redo: () => void;
-  /** Saves at once, which also retries a failed save. */
-  readonly flush: () => Promise<void>;
 }
 
 export interface UnavailableCaseDraft {
@@ -40,7 +38,6 @@ export function useCaseDraft(caseId: string): CaseDraft | UnavailableCaseDraft {
       updateDesign: (design: Design) => store.updateDesign(caseId, design),
       undo: () => store.undoEdit(caseId),
       redo: () => store.redoEdit(caseId),
-      flush: () => store.flushDrafts(),
     }),
     [store, caseId],
   );

@@ -15,7 +15,7 @@ import {
 } from '../../../ui';
 import { SaveFailureBanner } from '../drafts/SaveFailureBanner';
 import { NewCaseSheet } from '../forms/NewCaseSheet';
-import { CaseList } from './CaseList';
+import { SearchableCaseList } from './SearchableCaseList';
 import { useCaseSummaries } from './useCaseSummaries';
 
 const EXAMPLE_DENTITION = updateTeeth(createDentition('mandibular'), [1, 2, 3, 13, 14, 16], {
@@ -65,7 +65,7 @@ export function CasesScreen(): ReactElement {
           action={newCaseAction}
         />
       )}
-      {hasCases && <CaseList summaries={summaries} />}
+      {hasCases && <SearchableCaseList summaries={summaries} />}
     </Screen>
   );
 }

@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit/function';
+
 /**
  * Marks that a writer may leave out: Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel
  * points, and emoji variation selectors. Other marks, such as Devanagari vowel signs and Japanese
@@ -31,13 +33,14 @@ function normalizeSearchText(text: string): string {
     .trim();
 }
 
-/** Normalizes each name once, and returns a function that lists the cases matching a query. */
+/** Returns a function that lists the cases matching a query. Its first search normalizes the names. */
 export function createCaseSearch<Case extends { readonly name: string }>(
   cases: readonly Case[],
-): (query: string) => Case[] {
-  const normalizedNames = cases.map(({ name }) => normalizeSearchText(name));
+): (query: string) => readonly Case[] {
+  const getNormalizedNames = once(() => cases.map(({ name }) => normalizeSearchText(name)));
   return (query) => {
     const normalizedQuery = normalizeSearchText(query);
-    return cases.filter((_, index) => normalizedNames[index].includes(normalizedQuery));
+    if (normalizedQuery === '') return cases;
+    return cases.filter((_, index) => getNormalizedNames()[index].includes(normalizedQuery));
   };
 }
