@@ -8,7 +8,7 @@ import {
   type PracticeMode,
 } from '../../domain';
 
-function createPartialArch(arch: Arch, missingPositions: readonly number[]): Dentition {
+export function createPartialArch(arch: Arch, missingPositions: readonly number[]): Dentition {
   return updateTeeth(createDentition(arch), missingPositions, { missing: true });
 }
 

@@ -1,0 +1,1 @@
+export { DesignCaseScreen as default } from '../../features/practice';

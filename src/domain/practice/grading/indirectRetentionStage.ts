@@ -1,0 +1,175 @@
+import { uniq } from 'es-toolkit/array';
+
+import { isIncisor, isMolar, sortPositions } from '../../dentition/teeth';
+import { filterComponents } from '../../framework/components';
+import { getDistanceInFront } from '../../framework/fulcrumLine';
+import {
+  FULCRUM_LINE_TOLERANCE_MM,
+  selectIndirectRetainerTeeth,
+} from '../../framework/indirectRetention';
+import { getRestPoint, hasRestSeat, type RestSeat } from '../../framework/restSeats';
+import { hasDistalExtension } from '../../kennedy/analyzeArch';
+import { hasMostRests, isUnfinished } from './completeness';
+import { getFindingTopic, listFindingRemarks, MISSING_CLASP_RULE_IDS } from './findingRemarks';
+import {
+  createGradingContext,
+  isSupportingTooth,
+  listComponentPositions,
+  type GradingContext,
+} from './gradingContext';
+import type { Remark } from './marks';
+
+const UNFINISHED_REMARK: Remark = {
+  mark: 'needsWork',
+  title: 'Too little to mark',
+  reason:
+    'Whether the denture can rotate depends on the rest of the framework. Finish that, then decide if it needs an indirect retainer.',
+  toothPositions: [],
+};
+
+const CLASS_III_REMARK: Remark = {
+  mark: 'best',
+  title: 'None needed',
+  reason: 'Teeth support both ends of every saddle, so you were right to leave it out.',
+  toothPositions: [],
+};
+
+const NO_ELIGIBLE_TOOTH_REMARK: Remark = {
+  mark: 'best',
+  title: 'No tooth can serve',
+  reason: 'No suitable tooth stands in front of the fulcrum line.',
+  toothPositions: [],
+};
+
+function isInFrontOfFulcrum({ analysis, fulcrumLine }: GradingContext, seat: RestSeat): boolean {
+  const point = getRestPoint(analysis.dentition.arch, seat.position, seat.surface);
+  return fulcrumLine !== null && getDistanceInFront(fulcrumLine, point) > FULCRUM_LINE_TOLERANCE_MM;
+}
+
+/** Returns the teeth whose seat serves indirect retention alone, whichever tool placed it. */
+export function listAuxiliaryRetainerPositions(context: GradingContext): number[] {
+  const seats = context.seats
+    .filter((seat) => !isSupportingTooth(context, seat.position))
+    .filter((seat) => seat.isIndirectRetainer || isInFrontOfFulcrum(context, seat));
+  const modelRestPositions = listComponentPositions(context.modelComponents, 'rest');
+  return sortPositions(uniq(seats.map(({ position }) => position))).filter(
+    (position) => !modelRestPositions.includes(position),
+  );
+}
+
+function hasRetainer({ seats }: GradingContext): boolean {
+  return seats.some((seat) => seat.isIndirectRetainer);
+}
+
+function hasRestFault({ findings }: GradingContext): boolean {
+  return findings.some(
+    (finding) =>
+      finding.severity !== 'tip' &&
+      (getFindingTopic(finding) === 'support' || MISSING_CLASP_RULE_IDS.includes(finding.ruleId)),
+  );
+}
+
+/** Substitutes the generated rests, except those on incisors, which the check does not require. */
+function correctRests({ design, modelComponents, notation }: GradingContext): GradingContext {
+  const modelRests = filterComponents(modelComponents, 'rest').filter(
+    ({ toothPositions }) => !isIncisor(toothPositions[0]),
+  );
+  const positions = listComponentPositions(modelRests, 'rest');
+  const keptComponents = design.components.filter(
+    ({ type, toothPositions }) => type !== 'rest' || !positions.includes(toothPositions[0]),
+  );
+  return createGradingContext(
+    { ...design, components: [...keptComponents, ...modelRests] },
+    notation,
+  );
+}
+
+function createLeverageRemark(context: GradingContext): Remark {
+  const { analysis, fulcrumLine, seats, formatTeeth } = context;
+  const selected = selectIndirectRetainerTeeth(analysis, fulcrumLine);
+  if (selected.length === 0) return NO_ELIGIBLE_TOOTH_REMARK;
+  const unrested = selected.filter((position) => !hasRestSeat(seats, position));
+  if (unrested.length > 0) {
+    return {
+      mark: 'acceptable',
+      title: 'A better position exists',
+      reason: `Your design has a rest in front of the fulcrum line, which resists lifting. The first choice is an indirect retainer on ${formatTeeth(selected)}.`,
+      toothPositions: unrested,
+    };
+  }
+  const surplus = listAuxiliaryRetainerPositions(context).filter(
+    (position) => !selected.includes(position),
+  );
+  if (surplus.length > 0) {
+    return {
+      mark: 'acceptable',
+      title: 'More indirect retainers than needed',
+      reason: `Resting on ${formatTeeth(selected)} is enough. Each extra seat costs sound enamel.`,
+      toothPositions: surplus,
+    };
+  }
+  return {
+    mark: 'best',
+    title: 'Well in front of the fulcrum line',
+    reason: `Resting on ${formatTeeth(selected)} stops the denture rotating when sticky food lifts a free end.`,
+    toothPositions: selected,
+  };
+}
+
+function listFulcrumRemarks(context: GradingContext): Remark[] {
+  const remarks = listFindingRemarks(context, 'indirectRetention');
+  return remarks.length > 0 ? remarks : [createLeverageRemark(context)];
+}
+
+/** The rests define the fulcrum line, so their faults are corrected first and cost nothing here. */
+function listExtensionRemarks(context: GradingContext): Remark[] {
+  const submittedRemarks = listFulcrumRemarks(context);
+  const suitsOwnRests = hasRetainer(context) && submittedRemarks[0].mark === 'best';
+  if (suitsOwnRests || !hasRestFault(context)) return submittedRemarks;
+
+  const correctedRemarks = listFulcrumRemarks(correctRests(context));
+  const [{ mark, toothPositions }] = correctedRemarks;
+  if (mark === 'needsWork') return correctedRemarks;
+  const isAttempted = hasRetainer(context) || listAuxiliaryRetainerPositions(context).length > 0;
+  if (isAttempted) return correctedRemarks;
+  if (isUnfinished(context) || !hasMostRests(context)) return [UNFINISHED_REMARK];
+  const unrested = toothPositions.filter((position) => !hasRestSeat(context.seats, position));
+  if (mark !== 'best' || unrested.length === 0) return correctedRemarks;
+  return [
+    {
+      mark,
+      title: 'No separate retainer needed',
+      reason: `The rest that belongs on ${context.formatTeeth(unrested)} also acts as the indirect retainer. Leaving it out is marked once, under Support.`,
+      toothPositions: unrested,
+    },
+  ];
+}
+
+/** An anterior saddle rotates about its own abutments, so the molar rests retain it indirectly. */
+function createAnteriorSaddleRemark({ components }: GradingContext): Remark {
+  const positions = listComponentPositions(components, 'indirectRetainer');
+  const surplus = positions.filter((position) => !isMolar(position));
+  if (surplus.length > 0) {
+    return {
+      mark: 'acceptable',
+      title: 'Indirect retainer adds little',
+      reason: 'The rests of the molar clasps lie further from the front saddle and do this better.',
+      toothPositions: surplus,
+    };
+  }
+  return {
+    mark: 'best',
+    title: 'Molar rests do this job',
+    reason:
+      'In Class IV, the rests of the molar clasps stop the front saddle tipping off its ridge.',
+    toothPositions: positions,
+  };
+}
+
+export function listIndirectRetentionRemarks(context: GradingContext): Remark[] {
+  if (hasDistalExtension(context.analysis)) return listExtensionRemarks(context);
+  if (isUnfinished(context)) return [UNFINISHED_REMARK];
+  if (context.analysis.kennedyClass === 'IV') return [createAnteriorSaddleRemark(context)];
+  const remarks = listFindingRemarks(context, 'indirectRetention');
+  return remarks.length > 0 ? remarks : [CLASS_III_REMARK];
+}

@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { TopicResult } from '../../../domain';
+import { Banner } from '../../../ui';
+import { useSavedResult } from '../summary/useSavedResult';
+
+interface TopicResultRecorderProps {
+  topicResults: readonly TopicResult[];
+  children: (saveFailureBanner: ReactNode) => ReactElement;
+}
+
+/** Stores `topicResults` on mount. It stays mounted across attempts, so a case is stored once. */
+export function TopicResultRecorder({
+  topicResults,
+  children,
+}: TopicResultRecorderProps): ReactElement {
+  const { saveFailed, retrySave } = useSavedResult({ topicResults });
+  return children(
+    saveFailed && (
+      <Banner
+        message="Your weak topics could not be updated. Your device may be low on storage."
+        action={{ label: 'Retry', onPress: retrySave }}
+      />
+    ),
+  );
+}
