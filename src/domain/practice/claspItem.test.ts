@@ -91,6 +91,7 @@ describe('2,000 Which Clasp? items', () => {
     ['rpa', 'reverseRpa'],
     ['reverseRpa', 'rpa'],
     ['modifiedTBar', 'rpi'],
+    ['combination', 'reverseRpa'],
     ['akers', 'embrasure'],
     ['reverseAkers', 'embrasure'],
   ])('never offer %s against the answer %s', (nearSynonym, answer) => {

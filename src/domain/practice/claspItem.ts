@@ -2,11 +2,17 @@ import { collectFindings } from '../check/checkDesign';
 import type { Finding } from '../check/findings';
 import { getTooth } from '../dentition/dentition';
 import { DEFAULT_NOTATION, type Notation } from '../dentition/notation';
+import { isMolar } from '../dentition/teeth';
 import { isBarClasp } from '../framework/claspTable';
 import { CLASP_TYPES, filterComponents, type Clasp, type ClaspType } from '../framework/components';
 import { createManualClasp } from '../framework/placement';
 import { planClaspRests } from '../framework/restPlan';
-import { analyzeArch, getAbutment, type ArchAnalysis } from '../kennedy/analyzeArch';
+import {
+  analyzeArch,
+  getAbutment,
+  hasDistalExtension,
+  type ArchAnalysis,
+} from '../kennedy/analyzeArch';
 import type { ClaspItem } from './items';
 import { pickElement, sampleUntilAccepted, shuffleElements, type RandomSource } from './random';
 import { clearUnclaspedUndercuts } from './survey';
@@ -47,6 +53,9 @@ function isDefensible(analysis: ArchAnalysis, position: number, claspType: Clasp
     case 'modifiedTBar':
       // Schools aim the tip of a bar at either buccal undercut.
       return (undercutLocation === 'MB' || undercutLocation === 'DB') && !shallowVestibule;
+    case 'combination':
+      // Many schools put wrought wire on any premolar or canine that a distal extension loads.
+      return hasDistalExtension(analysis) && !isMolar(position);
     default:
       return false;
   }

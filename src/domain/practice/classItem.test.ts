@@ -10,7 +10,7 @@ import { generateClassRound } from './rounds';
 
 const SECOND_MOLARS = SIDES.map((side) => getPosition(side, 'secondMolar'));
 
-describe('4,000 Name That Class items', () => {
+describe('3,850 Name That Class items', () => {
   const rounds = generateSamples(50, generateClassRound);
   const items = rounds.flat();
 
@@ -43,6 +43,14 @@ describe('4,000 Name That Class items', () => {
     const shares = listShares(items.map(({ correctAnswer }) => correctAnswer.kennedyClass));
 
     expect(shares.map((share) => share >= 0.15)).toEqual([true, true, true, true]);
+  });
+
+  it('include all four classes in the first 11 of a round', () => {
+    const classCounts = rounds.map(
+      (round) => new Set(round.slice(0, 11).map((item) => item.correctAnswer.kennedyClass)).size,
+    );
+
+    expect(new Set(classCounts)).toEqual(new Set([4]));
   });
 
   it('use every modification count that the stepper offers, and no other', () => {

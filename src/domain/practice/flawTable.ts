@@ -71,14 +71,13 @@ function listMeshworkRemovals({ components }: FrameworkState): Mutation[] {
   return filterComponents(components, 'meshwork').map((meshwork) => createRemoval([meshwork]));
 }
 
-/** Only a tooth that borders no span is left visibly detached. */
+/** Only an embrasure clasp is large enough to look detached on a small phone. */
 function listMinorConnectorRemovals(framework: FrameworkState): Mutation[] {
   if (hasPlate(framework)) return [];
-  return filterComponents(framework.components, 'minorConnector')
-    .filter(({ toothPositions }) =>
-      toothPositions.every(
-        (position) => getAbutment(framework.analysis, position).role === 'auxiliary',
-      ),
+  const { components } = framework;
+  return filterComponents(components, 'minorConnector')
+    .filter(
+      ({ toothPositions }) => findClasp(components, toothPositions[0])?.detail === 'embrasure',
     )
     .map((connector) => createRemoval([connector]));
 }

@@ -94,8 +94,8 @@ describe('summarizeClasps', () => {
     const design = buildDesign({ missing: [36, 37], undercuts: { 35: 'MB', 46: 'MB', 47: 'DB' } });
 
     expect(summarizeClasps(design, 'Palmer')[0]).toEqual({
-      title: 'Embrasure on LR7 and LR6',
-      undercuts: 'DB, MB · 0.25 mm',
+      title: 'Embrasure on LR6–LR7',
+      undercuts: 'MB, DB · 0.25 mm',
     });
   });
 });

@@ -2,8 +2,8 @@ import { groupBy, uniq } from 'es-toolkit/array';
 
 import { RULE_TABLE } from '../check/ruleTable';
 import { getTooth, type Dentition } from '../dentition/dentition';
-import { formatToothList, type Notation } from '../dentition/notation';
-import { ARCH_LABELS } from '../dentition/teeth';
+import { formatList, formatToothRange, type Notation } from '../dentition/notation';
+import { ARCH_LABELS, sortAnteriorFirst } from '../dentition/teeth';
 import { formatUndercutDepth } from '../dentition/undercuts';
 import { getComponentLabel } from '../framework/componentLabels';
 import { filterComponents, type Clasp } from '../framework/components';
@@ -45,7 +45,7 @@ export interface ClaspSummary {
 }
 
 function formatClaspUndercuts(dentition: Dentition, { toothPositions }: Clasp): string {
-  const teeth = toothPositions.map((position) => getTooth(dentition, position));
+  const teeth = sortAnteriorFirst(toothPositions).map((position) => getTooth(dentition, position));
   const locations = teeth.map((tooth) => tooth.undercutLocation);
   const depths = uniq(teeth.map((tooth) => formatUndercutDepth(tooth.undercutDepth)));
   return `${locations.join(', ')} · ${depths.join(', ')}`;
@@ -61,9 +61,11 @@ export function summarizeClasps(
     (clasp) => `${clasp.detail}:${formatClaspUndercuts(dentition, clasp)}`,
   );
   return Object.values(groups).map((clasps) => {
-    const positions = clasps.flatMap((clasp) => clasp.toothPositions);
+    const teeth = clasps.map((clasp) =>
+      formatToothRange(dentition.arch, clasp.toothPositions, notation),
+    );
     return {
-      title: `${getComponentLabel(clasps[0])} on ${formatToothList(dentition.arch, positions, notation)}`,
+      title: `${getComponentLabel(clasps[0])} on ${formatList(teeth)}`,
       undercuts: formatClaspUndercuts(dentition, clasps[0]),
     };
   });

@@ -36,13 +36,16 @@ const CLASP_ANSWER_WEIGHTS: readonly Weighted<ClaspType>[] = [
   { value: 'embrasure', weight: 1 },
 ];
 
-/** Each weight is the class's item count in a timed round. Class IV has only 22 distinct patterns. */
+/** Each weight is the class's item count in one block of a timed round. */
 const CLASS_ANSWER_WEIGHTS: readonly Weighted<KennedyClass>[] = [
-  { value: 'I', weight: 20 },
-  { value: 'II', weight: 23 },
-  { value: 'III', weight: 22 },
-  { value: 'IV', weight: 15 },
+  { value: 'I', weight: 3 },
+  { value: 'II', weight: 3 },
+  { value: 'III', weight: 3 },
+  { value: 'IV', weight: 2 },
 ];
+
+/** Limited by Class IV, which has only 22 distinct patterns. */
+const CLASS_BLOCK_COUNT = 7;
 
 /** Returns `weight` copies of each value, in random order. */
 function shuffleWeighted<Value>(
@@ -92,9 +95,14 @@ export function generateClaspRound(random: RandomSource): ClaspItem[] {
   return generateDistinctItems(answers, (answer) => generateClaspItem(random, answer));
 }
 
-/** Returns more items than a student can read within the time limit. */
+/**
+ * Returns more items than a student can read within the time limit. Each block has the same mix of
+ * classes, so that a slow student also sees all four.
+ */
 export function generateClassRound(random: RandomSource): ClassItem[] {
-  const answers = shuffleWeighted(random, CLASS_ANSWER_WEIGHTS);
+  const answers = range(CLASS_BLOCK_COUNT).flatMap(() =>
+    shuffleWeighted(random, CLASS_ANSWER_WEIGHTS),
+  );
   return generateDistinctItems(answers, (answer) => generateClassItem(random, answer));
 }
 

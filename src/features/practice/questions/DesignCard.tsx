@@ -1,11 +1,18 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDesignSubtitle, getKennedyLabel, summarizeClasps } from '../../../domain';
+import {
+  formatDesignSubtitle,
+  getKennedyLabel,
+  listClinicalNotes,
+  summarizeClasps,
+} from '../../../domain';
 import { Card, spacing, Text } from '../../../ui';
 import { useNotation } from '../../settings';
 import { ClinicalNoteBadges } from '../ClinicalNoteBadges';
 import { ItemChart } from '../ItemChart';
+
+const FACT_ROW_HEIGHT_POINTS = 24;
 
 interface DesignCardProps extends ComponentProps<typeof ItemChart> {
   /** Puts the chart above the case facts, where it stays visible over a feedback panel. */
@@ -13,10 +20,21 @@ interface DesignCardProps extends ComponentProps<typeof ItemChart> {
 }
 
 /** A design with every fact that judging it needs, in the same form whether or not it has a flaw. */
-export function DesignCard({ isChartFirst = false, ...chartProps }: DesignCardProps): ReactElement {
+export function DesignCard({
+  isChartFirst = false,
+  reservedHeightPoints,
+  ...chartProps
+}: DesignCardProps): ReactElement {
   const notation = useNotation();
   const { design } = chartProps;
-  const chart = <ItemChart {...chartProps} />;
+  const claspSummaries = summarizeClasps(design, notation);
+  const factRowCount = claspSummaries.length + listClinicalNotes(design.dentition).length;
+  const chart = (
+    <ItemChart
+      {...chartProps}
+      reservedHeightPoints={reservedHeightPoints + factRowCount * FACT_ROW_HEIGHT_POINTS}
+    />
+  );
   return (
     <Card style={styles.card}>
       {isChartFirst && chart}
@@ -31,7 +49,7 @@ export function DesignCard({ isChartFirst = false, ...chartProps }: DesignCardPr
       </View>
       {!isChartFirst && chart}
       <View style={styles.facts}>
-        {summarizeClasps(design, notation).map(({ title, undercuts }) => (
+        {claspSummaries.map(({ title, undercuts }) => (
           <View key={title} accessible style={styles.claspRow}>
             <Text variant="captionStrong">{title}</Text>
             <Text variant="caption" color="onUndercutContainer">
@@ -46,7 +64,7 @@ export function DesignCard({ isChartFirst = false, ...chartProps }: DesignCardPr
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingHorizontal: 0, paddingVertical: spacing.md },
-  facts: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+  facts: { gap: spacing.xs, paddingHorizontal: spacing.md },
   claspRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

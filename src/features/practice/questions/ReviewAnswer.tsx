@@ -7,7 +7,7 @@ import { createHighlights } from '../itemHighlights';
 import { DesignCard } from './DesignCard';
 import type { AnswerProps } from './questionProps';
 
-const RESERVED_HEIGHT_POINTS = 380;
+const RESERVED_HEIGHT_POINTS = 356;
 
 const DESIGN_VERSIONS = [
   { value: 'shown', label: 'As shown' },

@@ -11,7 +11,7 @@ import type { QuestionProps } from './questionProps';
 import { QuestionTitle } from './QuestionTitle';
 import { SwipeCard } from './SwipeCard';
 
-const RESERVED_HEIGHT_POINTS = 350;
+const RESERVED_HEIGHT_POINTS = 262;
 
 export function ReviewQuestion({
   item,
