@@ -93,7 +93,10 @@ export function hitTestScene({ arch, parts }: Scene, point: Point): ChartHit {
     half,
     face,
     surface: Math.abs(distal) / width > Math.abs(buccal) / depth ? half : face,
-    component: findComponent(parts, point),
+    // A getter, because the search flattens every outline and a tap with a tool never reads it.
+    get component() {
+      return findComponent(parts, point);
+    },
     isArchCenter: -buccal > depth / 2 + ARCH_CENTER_DISTANCE_MM,
   };
 }

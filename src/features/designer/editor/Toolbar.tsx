@@ -17,6 +17,9 @@ import { TypePicker } from './TypePicker';
 import type { Editor } from './useEditor';
 import { useEditorMetrics } from './useEditorMetrics';
 
+/** Larger labels touch each other on a 320-point screen. */
+const MAX_LABEL_SCALE = 1.15;
+
 const TOOL_LABELS: Record<Tool, string> = { teeth: 'Teeth', ...COMPONENT_TYPE_LABELS };
 
 const SHORT_TOOL_LABELS: Record<Tool, string> = {
@@ -30,60 +33,62 @@ const SHORT_TOOL_LABELS: Record<Tool, string> = {
 export function Toolbar({ editor }: { editor: Editor }): ReactElement {
   const styles = useStyles();
   const isNarrow = useEditorMetrics().widthClass === 'narrow';
-  const isEdentulous = editor.analysis.remainingPositions.length === 0;
   return (
     <View style={isNarrow ? styles.edgeToEdge : styles.card}>
       <TypePicker editor={editor} />
-      <View role="radiogroup" aria-label="Tools" style={styles.tools}>
-        {editor.tools.map((tool) => (
-          <ToolButton
-            key={tool}
-            tool={tool}
-            selected={tool === editor.tool}
-            disabled={isEdentulous && tool !== 'teeth'}
-            onSelect={editor.selectTool}
-          />
-        ))}
-      </View>
+      <ToolButtons
+        tools={editor.tools}
+        value={editor.tool}
+        canPlaceComponents={editor.analysis.remainingPositions.length > 0}
+        onChange={editor.selectTool}
+      />
     </View>
   );
 }
 
-interface ToolButtonProps {
-  tool: Tool;
-  selected: boolean;
-  disabled: boolean;
-  onSelect: (tool: Tool) => void;
+interface ToolButtonsProps {
+  tools: readonly Tool[];
+  value: Tool;
+  canPlaceComponents: boolean;
+  onChange: (tool: Tool) => void;
 }
 
-const ToolButton = memo(function ToolButton({
-  tool,
-  selected,
-  disabled,
-  onSelect,
-}: ToolButtonProps): ReactElement {
+const ToolButtons = memo(function ToolButtons({
+  tools,
+  value,
+  canPlaceComponents,
+  onChange,
+}: ToolButtonsProps): ReactElement {
   const styles = useStyles();
-  const color = selected ? 'primary' : 'textSecondary';
   return (
-    <Touchable
-      role="radio"
-      aria-label={TOOL_LABELS[tool]}
-      aria-checked={selected}
-      disabled={disabled}
-      onPress={() => onSelect(tool)}
-      style={[styles.tool, selected && styles.selectedTool]}
-    >
-      <Icon icon={TOOL_ICONS[tool]} color={color} size="large" />
-      <Text
-        variant="captionStrong"
-        color={color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.label}
-      >
-        {SHORT_TOOL_LABELS[tool]}
-      </Text>
-    </Touchable>
+    <View role="radiogroup" aria-label="Tools" style={styles.tools}>
+      {tools.map((tool) => {
+        const color = tool === value ? 'primary' : 'textSecondary';
+        return (
+          <Touchable
+            key={tool}
+            role="radio"
+            aria-label={TOOL_LABELS[tool]}
+            aria-checked={tool === value}
+            disabled={tool !== 'teeth' && !canPlaceComponents}
+            onPress={() => onChange(tool)}
+            style={[styles.tool, tool === value && styles.selectedTool]}
+          >
+            <Icon icon={TOOL_ICONS[tool]} color={color} size="large" />
+            <Text
+              variant="captionStrong"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              style={styles.label}
+            >
+              {SHORT_TOOL_LABELS[tool]}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
   );
 });
 

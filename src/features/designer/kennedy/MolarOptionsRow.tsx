@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { isEqual } from 'es-toolkit/predicate';
+import { memo, type ReactElement } from 'react';
 
 import type { MolarOption } from '../../../domain';
 import { Text, ToggleChip } from '../../../ui';
@@ -12,7 +13,10 @@ interface MolarOptionsRowProps {
   onEdit: Editor['commitEdits'];
 }
 
-export function MolarOptionsRow({ options, onEdit }: MolarOptionsRowProps): ReactElement {
+export const MolarOptionsRow = memo(function MolarOptionsRow({
+  options,
+  onEdit,
+}: MolarOptionsRowProps): ReactElement {
   const ignoredCount = options.filter(({ enabled }) => !enabled).length;
   return (
     <ScrollRow>
@@ -31,4 +35,4 @@ export function MolarOptionsRow({ options, onEdit }: MolarOptionsRowProps): Reac
       ))}
     </ScrollRow>
   );
-}
+}, isEqual);
