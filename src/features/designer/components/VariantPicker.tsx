@@ -87,7 +87,12 @@ export function VariantPicker({
               {label}
             </Text>
             {option.caption && (
-              <Text variant="caption" color={option.caption.color} align="center">
+              <Text
+                variant="caption"
+                color={option.caption.color}
+                align="center"
+                style={styles.caption}
+              >
                 {option.caption.text}
               </Text>
             )}
@@ -104,5 +109,6 @@ const styles = StyleSheet.create({
   option: { flexGrow: 1, justifyContent: 'flex-start', marginVertical: 1, padding: spacing.xs },
   closeUpRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   toothNames: { flex: 1 },
+  caption: { paddingHorizontal: spacing.xs },
   label: { marginTop: spacing.xs, paddingHorizontal: spacing.xs },
 });

@@ -48,7 +48,9 @@ export function EditorLayout({
 }: EditorLayoutProps): ReactElement {
   const { design, analysis, tool, claspType, feedback } = editor;
   const { density, maxSheetHeight } = useEditorMetrics();
-  const heightBelowStatusBar = useWindowDimensions().height - useSafeAreaInsets().top;
+  const insets = useSafeAreaInsets();
+  const heightBelowStatusBar = useWindowDimensions().height - insets.top;
+  const isRegular = density === 'regular';
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   const isSheetOpen = editor.sheet !== null;
@@ -56,7 +58,7 @@ export function EditorLayout({
 
   // The type picker takes its height from the rows reserved in the card, never from the chart.
   // Without room for two rows, it takes the row of the chart controls.
-  const hasOwnControlsRow = Boolean(chartControls) && density === 'regular';
+  const hasOwnControlsRow = Boolean(chartControls) && isRegular;
   const cardFooterHeight =
     (hasOwnControlsRow ? MIN_TOUCH_TARGET_POINTS : 0) +
     (hasTypePicker(tool) ? 0 : TYPE_PICKER_HEIGHT_POINTS);
@@ -74,7 +76,10 @@ export function EditorLayout({
         </View>
       }
       overlay={sheets}
-      contentStyle={styles.content}
+      contentStyle={[
+        styles.content,
+        !isRegular && { paddingBottom: Math.max(insets.bottom, spacing.sm) },
+      ]}
     >
       <Animated.View style={[styles.slidingArea, slideStyle]}>
         <FixedBar
@@ -84,7 +89,7 @@ export function EditorLayout({
         >
           {panel}
         </FixedBar>
-        <Card style={styles.card}>
+        <Card style={[styles.card, isRegular && styles.paddedCard]}>
           <ChartViewport
             arch={design.dentition.arch}
             uncoveredHeight={
@@ -117,7 +122,8 @@ const styles = StyleSheet.create({
   content: { gap: 0, overflow: 'hidden' },
   slidingArea: { flex: 1 },
   panel: { paddingBottom: spacing.sm, zIndex: 1 },
-  card: { flex: 1, paddingHorizontal: 0, paddingVertical: spacing.xs, overflow: 'hidden' },
+  card: { flex: 1, padding: 0, overflow: 'hidden' },
+  paddedCard: { paddingVertical: spacing.xs },
   cardFooter: { justifyContent: 'flex-end' },
   footer: { paddingTop: spacing.sm },
 });

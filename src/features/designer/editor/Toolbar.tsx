@@ -101,7 +101,7 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
   },
   // On a narrow screen, seven 44-point tools do not fit inside the padding.
-  edgeToEdge: { marginHorizontal: -spacing.lg },
+  edgeToEdge: { marginHorizontal: -spacing.lg, marginBottom: -spacing.sm },
   tools: { flexDirection: 'row', padding: spacing.xs },
   tool: {
     flexGrow: 1,
@@ -109,7 +109,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: MIN_TOUCH_TARGET_POINTS,
-    minHeight: 52,
+    minHeight: 50,
     borderRadius: radii.button,
   },
   selectedTool: { backgroundColor: colors.primaryContainer },

@@ -24,6 +24,8 @@ import { CaseFactsRow } from './CaseFactsRow';
 import { MolarOptionsRow } from './MolarOptionsRow';
 
 const EXPLANATION_LINE_COUNT = 2;
+/** Keeps the longest class label on one line beside its button. */
+const MAX_TITLE_SCALE = 1.2;
 const ROW_HEIGHT_POINTS = MIN_TOUCH_TARGET_POINTS;
 
 /** Below the title, `regular` has the explanation and the molar options, and `compact` one of them. */
@@ -79,6 +81,7 @@ export const KennedyPanel = memo(function KennedyPanel({
           variant={titleVariant}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
           style={styles.title}
         >
           {label}
