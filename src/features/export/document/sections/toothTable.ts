@@ -1,4 +1,5 @@
 import {
+  COMPONENT_SOURCE_LABELS,
   COMPONENT_TYPE_LABELS,
   findMajorConnector,
   formatToothRange,
@@ -25,11 +26,6 @@ const CELL_COLUMNS: readonly (TableColumn & { readonly name: CellName })[] = [
   { name: 'minorConnector', title: 'Minor connector', widthPoints: 87 },
 ];
 
-const SOURCE_LABELS: Record<ComponentSource, string> = {
-  auto: 'Generated',
-  manual: 'Placed by hand',
-};
-
 /** The markers differ in shape and fill, so that they are distinct in greyscale. */
 const SOURCE_MARKERS: Record<ComponentSource, string> = {
   auto: `<circle cx="3" cy="3" r="2" fill="none" stroke="${lightPalette.textSecondary}" stroke-width="0.7"/>`,
@@ -49,7 +45,7 @@ tbody th { white-space: nowrap; }
 .major-connector { display: flex; flex-grow: 1; gap: ${ENTRY_GAP_POINTS}pt; }`;
 
 function renderMarker(source: ComponentSource): string {
-  return `<svg class="marker" viewBox="0 0 6 6" role="img" aria-label="${SOURCE_LABELS[source]}">${SOURCE_MARKERS[source]}</svg>`;
+  return `<svg class="marker" viewBox="0 0 6 6" role="img" aria-label="${COMPONENT_SOURCE_LABELS[source]}">${SOURCE_MARKERS[source]}</svg>`;
 }
 
 function renderEntry({ text, source }: CellEntry): string {
@@ -82,8 +78,8 @@ function renderTableFooter(components: readonly Component[]): string {
     : { text: 'None' };
   return `<div class="table-footer">
 <p class="major-connector"><b>${COMPONENT_TYPE_LABELS.majorConnector}</b>${renderEntry(connectorEntry)}</p>
-<p class="secondary" aria-hidden="true">${renderMarker('auto')}${SOURCE_LABELS.auto}</p>
-<p class="secondary" aria-hidden="true">${renderMarker('manual')}${SOURCE_LABELS.manual}</p>
+<p class="secondary" aria-hidden="true">${renderMarker('auto')}${COMPONENT_SOURCE_LABELS.auto}</p>
+<p class="secondary" aria-hidden="true">${renderMarker('manual')}${COMPONENT_SOURCE_LABELS.manual}</p>
 </div>`;
 }
 
