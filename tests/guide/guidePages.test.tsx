@@ -8,8 +8,8 @@ import { advanceTime, renderApp } from '../helpers';
 
 const ANIMATION_DURATION_MS = 400;
 
-function renderTopic(topicId: string, notation: Notation = 'FDI') {
-  return renderApp({ disclaimerAccepted: true, notation, initialUrl: `/guide/${topicId}` });
+function renderPage(path: string, notation: Notation = 'FDI') {
+  return renderApp({ disclaimerAccepted: true, notation, initialUrl: `/guide/${path}` });
 }
 
 async function selectOption(name: string) {
@@ -33,7 +33,7 @@ async function dragSaddle(translationY: number) {
 
 describe('Kennedy classes', () => {
   it('shows the example of the selected class', async () => {
-    await renderTopic('classes');
+    await renderPage('classes');
 
     await selectOption('Class III');
 
@@ -41,7 +41,7 @@ describe('Kennedy classes', () => {
   });
 
   it('writes tooth numbers in the notation from Settings', async () => {
-    await renderTopic('classes', 'Palmer');
+    await renderPage('classes', 'Palmer');
 
     expect(screen.getByText(/The space at UR5 is the modification/)).toBeOnTheScreen();
   });
@@ -49,7 +49,7 @@ describe('Kennedy classes', () => {
 
 describe('Where to put clasps', () => {
   it('names the clasped teeth of the selected class', async () => {
-    await renderTopic('clasp-placement');
+    await renderPage('clasp-placement');
 
     await selectOption('Class II');
 
@@ -59,7 +59,7 @@ describe('Where to put clasps', () => {
 
 describe('Choosing a clasp', () => {
   it('draws the choices for the selected kind of space', async () => {
-    await renderTopic('clasp-choice');
+    await renderPage('clasp-choice');
 
     await selectOption('Bounded space');
 
@@ -69,15 +69,31 @@ describe('Choosing a clasp', () => {
 
 describe('Minor connectors and meshwork', () => {
   it('marks both minor connectors and the meshwork', async () => {
-    await renderTopic('minor-connectors');
+    await renderPage('minor-connectors');
 
     expect(screen.getAllByText(/minor connector on 35$|^Meshwork over 36$/)).toHaveLength(3);
   });
 });
 
+describe('Learn more', () => {
+  it('states the fix of the worked example', async () => {
+    await renderPage('rule/indirect-retainer-missing');
+
+    expect(screen.getByText('Add an indirect retainer on 43 and 33.')).toBeOnTheScreen();
+  });
+
+  it('switches a whole-arch example to its corrected design', async () => {
+    await renderPage('rule/indirect-retainer-missing');
+
+    await selectOption('After');
+
+    expect(screen.getByRole('img', { name: 'The example after the fix' })).toBeOnTheScreen();
+  });
+});
+
 describe('Glossary', () => {
   it('shows the no-results state', async () => {
-    await renderTopic('glossary');
+    await renderPage('glossary');
 
     await fireEventAsync.changeText(screen.getByLabelText('Search terms'), 'veneer');
 
@@ -87,7 +103,7 @@ describe('Glossary', () => {
 
 describe('Fulcrum line', () => {
   it('rotates the denture when the saddle is dragged up', async () => {
-    await renderTopic('fulcrum-line');
+    await renderPage('fulcrum-line');
 
     await dragSaddle(-60);
 
@@ -97,7 +113,7 @@ describe('Fulcrum line', () => {
   });
 
   it('keeps the denture seated when the saddle is dragged down', async () => {
-    await renderTopic('fulcrum-line');
+    await renderPage('fulcrum-line');
 
     await dragSaddle(60);
 
@@ -105,7 +121,7 @@ describe('Fulcrum line', () => {
   });
 
   it('holds the saddle down with an indirect retainer', async () => {
-    await renderTopic('fulcrum-line');
+    await renderPage('fulcrum-line');
     await enableIndirectRetainer();
 
     await dragSaddle(-60);
@@ -114,7 +130,7 @@ describe('Fulcrum line', () => {
   });
 
   it('pulls the clasp off with an indirect retainer and a long drag', async () => {
-    await renderTopic('fulcrum-line');
+    await renderPage('fulcrum-line');
     await enableIndirectRetainer();
 
     await dragSaddle(-400);
@@ -123,7 +139,7 @@ describe('Fulcrum line', () => {
   });
 
   it('announces the outcome of a pull selected without dragging', async () => {
-    await renderTopic('fulcrum-line');
+    await renderPage('fulcrum-line');
 
     await selectOption('Sticky food');
 
@@ -133,7 +149,7 @@ describe('Fulcrum line', () => {
   });
 
   it('names the teeth of the indirect retainer under the occlusal chart', async () => {
-    await renderTopic('fulcrum-line');
+    await renderPage('fulcrum-line');
 
     await enableIndirectRetainer();
 
@@ -143,7 +159,7 @@ describe('Fulcrum line', () => {
 
 describe('Undercut', () => {
   it('draws wrought wire in a depth that is too great for a cast arm', async () => {
-    await renderTopic('undercut');
+    await renderPage('undercut');
 
     await selectOption('0.50 mm, 0.020 in');
 
@@ -151,7 +167,7 @@ describe('Undercut', () => {
   });
 
   it('accepts both kinds of arm in 0.50 mm on a molar', async () => {
-    await renderTopic('undercut');
+    await renderPage('undercut');
     await selectOption('0.50 mm, 0.020 in');
 
     await selectOption('Molar 37');
@@ -160,7 +176,7 @@ describe('Undercut', () => {
   });
 
   it("shows the check's reason for a depth that it warns about", async () => {
-    await renderTopic('undercut');
+    await renderPage('undercut');
 
     await selectOption('0.75 mm, 0.030 in');
 

@@ -6,7 +6,7 @@ interface TopicDefinition {
 /** Each key is the last segment of the page's path. */
 export const TOPIC_TABLE = {
   'fulcrum-line': { title: 'Fulcrum line', summary: 'Lift a saddle and see what stops it' },
-  undercut: { title: 'Undercut', summary: 'Change the depth, then pick the arm' },
+  undercut: { title: 'Undercut', summary: 'Match the clasp to the depth' },
   classes: { title: 'Kennedy classes', summary: 'Four patterns of missing teeth' },
   applegate: { title: 'Applegate’s rules', summary: 'How to classify any arch' },
   rests: { title: 'Rests', summary: 'Support from the teeth' },

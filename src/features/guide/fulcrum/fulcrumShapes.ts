@@ -133,7 +133,7 @@ export function drawJawLabels(hasIndirectRetainer: boolean): Shape[] {
     'primary',
   );
   return [
-    ...drawCallout('Fulcrum line', { x: -2, y: -11 }, MESIAL_REST_POINT, 'warning'),
+    ...drawCallout('Fulcrum line', { x: -4, y: -12.5 }, MESIAL_REST_POINT, 'warning'),
     ...(hasIndirectRetainer ? retainerCallout : []),
     drawLabel('Ridge', { x: 21, y: 20.5 }, 'text'),
   ];

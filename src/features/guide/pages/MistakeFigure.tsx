@@ -1,27 +1,87 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RULE_TABLE, type RuleId } from '../../../domain';
-import { Badge, spacing, Text } from '../../../ui';
+import { Badge, SegmentedChoice, spacing, Text } from '../../../ui';
 import { useNotation } from '../../settings';
 import { getTopicPage } from '../content/guidePages';
 import { RULE_PAGES } from '../content/rulePages';
-import { buildMistake } from '../examples/buildMistake';
-import { CLOSE_UP_ASPECT_RATIO, DrawingFrame, ExampleChart } from '../parts/Drawing';
+import { buildMistake, type Mistake } from '../examples/buildMistake';
+import { CLOSE_UP_ASPECT_RATIO, DrawingFrame, ExampleChart, NumberedChart } from '../parts/Drawing';
 import { Caption, ConditionBadges, Figure } from '../parts/Figure';
+
+const VERSION_OPTIONS = [
+  { value: 'before', label: 'Before' },
+  { value: 'after', label: 'After' },
+] as const;
+
+function CloseUpComparison({ example, finding, correctedExample }: Mistake): ReactElement {
+  const showUndercuts = RULE_TABLE[finding.ruleId].topic === 'retention';
+  return (
+    <View style={styles.comparison}>
+      <View style={styles.panel}>
+        <DrawingFrame>
+          <ExampleChart
+            example={example}
+            label="The example before the fix"
+            aspectRatio={correctedExample ? 1 : CLOSE_UP_ASPECT_RATIO}
+            showUndercuts={showUndercuts}
+          />
+        </DrawingFrame>
+        {correctedExample && <Badge label="Before" tone={finding.severity} icon={X} />}
+      </View>
+      {correctedExample && (
+        <View style={styles.panel}>
+          <DrawingFrame>
+            <ExampleChart
+              example={correctedExample}
+              label="The example after the fix"
+              showUndercuts={showUndercuts}
+            />
+          </DrawingFrame>
+          <Badge label="After" tone="success" icon={Check} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** Two arches side by side are too small to compare on a phone, so the user switches between them. */
+function ArchComparison({ example, finding, correctedExample }: Mistake): ReactElement {
+  const [version, setVersion] = useState<'before' | 'after'>('before');
+  const { ruleId, toothPosition, severity } = finding;
+  const isCorrected = version === 'after' && correctedExample !== null;
+  const { dentition, components } = isCorrected ? correctedExample : example;
+  const tone = isCorrected ? 'success' : severity;
+  return (
+    <>
+      <NumberedChart
+        dentition={dentition}
+        components={components}
+        label={`The example ${version} the fix`}
+        highlights={toothPosition === null ? [] : [{ position: toothPosition, tone }]}
+        showUndercuts={RULE_TABLE[ruleId].topic === 'retention'}
+        showFulcrumLine={RULE_PAGES[ruleId].path === getTopicPage('fulcrum-line').path}
+      />
+      {correctedExample && (
+        <SegmentedChoice
+          label="Before or after the fix"
+          options={VERSION_OPTIONS}
+          value={version}
+          onChange={setVersion}
+        />
+      )}
+    </>
+  );
+}
 
 /** A worked example of one rule: a design that breaks it, the check's finding, and the fix. */
 export function MistakeFigure({ ruleId }: { ruleId: RuleId }): ReactElement {
   const notation = useNotation();
-  const { example, finding, correctedExample } = buildMistake(ruleId, notation);
-  const { toothPosition, severity } = finding;
-  const needsHighlight = toothPosition !== null && !example.closeUpPositions;
-  const overlays = {
-    showUndercuts: RULE_TABLE[ruleId].topic === 'retention',
-    showFulcrumLine: RULE_PAGES[ruleId].path === getTopicPage('fulcrum-line').path,
-  };
+  const mistake = buildMistake(ruleId, notation);
+  const { example, finding } = mistake;
   return (
     <Figure>
       <View>
@@ -33,32 +93,11 @@ export function MistakeFigure({ ruleId }: { ruleId: RuleId }): ReactElement {
         </Text>
       </View>
       <ConditionBadges dentition={example.dentition} />
-      <View style={styles.comparison}>
-        <View style={styles.panel}>
-          <DrawingFrame>
-            <ExampleChart
-              {...overlays}
-              example={example}
-              label="The example before the fix"
-              aspectRatio={correctedExample ? undefined : CLOSE_UP_ASPECT_RATIO}
-              highlights={needsHighlight ? [{ position: toothPosition, tone: severity }] : []}
-            />
-          </DrawingFrame>
-          {correctedExample && <Badge label="Before" tone={severity} icon={X} />}
-        </View>
-        {correctedExample && (
-          <View style={styles.panel}>
-            <DrawingFrame>
-              <ExampleChart
-                {...overlays}
-                example={correctedExample}
-                label="The example after the fix"
-              />
-            </DrawingFrame>
-            <Badge label="After" tone="success" icon={Check} />
-          </View>
-        )}
-      </View>
+      {example.closeUpPositions ? (
+        <CloseUpComparison {...mistake} />
+      ) : (
+        <ArchComparison {...mistake} />
+      )}
       <Caption title="Why it matters" text={finding.message} />
       <Caption title="The fix" text={finding.fix} />
     </Figure>

@@ -68,9 +68,7 @@ export function UndercutPage(): ReactElement {
 
   return (
     <>
-      <Introduction>
-        The deeper its tip sits in the undercut, the further a clasp arm has to flex.
-      </Introduction>
+      <Introduction>The deeper the undercut, the further a clasp arm has to flex.</Introduction>
       <Card style={styles.model}>
         <UndercutSideView tooth={tooth} depth={depth} isCastArm={!cast.finding} />
         <DepthPicker value={depth} onChange={setDepth} />
