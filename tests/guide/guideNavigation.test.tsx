@@ -1,10 +1,15 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { RULE_IDS, RULE_TABLE } from '../../src/domain';
+import { generateReviewRound, RULE_IDS, RULE_TABLE } from '../../src/domain';
 import { RULE_PAGES } from '../../src/features/guide/content/rulePages';
 import { TOPIC_IDS, TOPIC_TABLE } from '../../src/features/guide/content/topicTable';
-import { pressButton, renderApp } from '../helpers';
+import {
+  findSeededRound,
+  pressAndSettle,
+  pressButton,
+  renderApp,
+  renderPractice,
+} from '../helpers';
 
 function renderGuide(path = '') {
   return renderApp({ disclaimerAccepted: true, initialUrl: `/guide${path}` });
@@ -58,13 +63,18 @@ describe('guide routes', () => {
 });
 
 describe('Back', () => {
-  it('returns to the screen that opened a rule page, not to the index', async () => {
-    const app = await renderApp({ disclaimerAccepted: true, initialUrl: '/about' });
-    await act(async () => router.navigate('/guide/rule/clasp-without-rest'));
+  it('returns to the feedback of a round in progress', async () => {
+    const { seed } = findSeededRound(
+      generateReviewRound,
+      ([first]) => first.correctAnswer === 'return',
+    );
+    await renderPractice('approve-or-return', { seed });
+    await pressAndSettle('Return');
+    await pressAndSettle('Learn more');
 
     await pressButton('Back');
 
-    expect(app.getPathname()).toBe('/about');
+    expect(screen.getByRole('button', { name: 'Next' })).toBeOnTheScreen();
   });
 
   it('retraces links that lead to a page already in the stack', async () => {

@@ -141,7 +141,7 @@ describe('Fulcrum line', () => {
   it('announces the outcome of a pull selected without dragging', async () => {
     await renderPage('fulcrum-line');
 
-    await selectOption('Sticky food');
+    await selectOption('Soft pull');
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       expect.stringContaining('The saddle lifts.'),

@@ -17,7 +17,7 @@ export interface PullOutcome extends Note {
   readonly tissuePressure: number;
 }
 
-export interface Mechanics {
+interface Mechanics {
   readonly pivot: Point;
   /** Indexed by pull level. */
   readonly outcomes: readonly PullOutcome[];

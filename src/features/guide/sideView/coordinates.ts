@@ -10,7 +10,7 @@ export interface Transform extends Point {
 
 const IDENTITY_TRANSFORM: Transform = { x: 0, y: 0, scale: 1 };
 
-export function transformPoint({ x, y }: Point, transform: Transform): Point {
+function transformPoint({ x, y }: Point, transform: Transform): Point {
   return { x: transform.x + x * transform.scale, y: transform.y + y * transform.scale };
 }
 
