@@ -65,9 +65,12 @@ function SituationFigure({ situationKey }: { situationKey: ClaspSituation }): Re
         {reason}
       </Text>
       {alternatives.length > 0 && (
-        <Text variant="callout" color="textSecondary">
-          <Text variant="calloutStrong">Also accepted:</Text> {alternatives.join(', ')}
-        </Text>
+        <View>
+          <Text variant="calloutStrong">Also accepted</Text>
+          <Text variant="callout" color="textSecondary">
+            {alternatives.join(', ')}
+          </Text>
+        </View>
       )}
     </Figure>
   );
