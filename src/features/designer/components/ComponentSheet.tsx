@@ -10,6 +10,7 @@ import {
   getComponentLabel,
   getTooth,
   isSameComponent,
+  listVariants,
 } from '../../../domain';
 import { Button, IconButton, spacing, Text } from '../../../ui';
 import { EditorSheet } from '../editor/EditorSheet';
@@ -42,6 +43,7 @@ export function ComponentSheet({
 
   const { component, position } = sheet;
   const title = formatComponentTitle(design.dentition.arch, component, notation);
+  const hasVariants = listVariants(editor.analysis, component, position).length > 1;
   const facts = [
     COMPONENT_SOURCE_LABELS[component.source],
     ...(component.type === 'clasp' ? [formatUndercut(getTooth(design.dentition, position))] : []),
@@ -58,7 +60,7 @@ export function ComponentSheet({
       content={{
         title,
         subtitle: isNarrow ? facts.at(-1) : facts.join(' · '),
-        hasFixedHeight,
+        hasFixedHeight: hasFixedHeight && hasVariants,
         headerAccessory: (
           <IconButton icon={Trash2} label="Delete" color="error" onPress={deleteComponent} />
         ),

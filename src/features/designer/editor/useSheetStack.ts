@@ -13,6 +13,11 @@ export interface SheetStack {
   readonly closeSheet: () => void;
 }
 
+/** The stack holds at most one sheet of each type. */
+function appendSheet(stack: readonly SheetState[], sheet: SheetState): SheetState[] {
+  return [...stack.filter(({ type }) => type !== sheet.type), sheet];
+}
+
 export function useSheetStack(design: Design): SheetStack {
   const [sheets, setSheets] = useState<readonly SheetState[]>([]);
   const topSheet = sheets.at(-1);
@@ -21,9 +26,8 @@ export function useSheetStack(design: Design): SheetStack {
 
   const commands = useMemo<Omit<SheetStack, 'sheet'>>(
     () => ({
-      pushSheet: (nextSheet) =>
-        setSheets((stack) => [...stack.filter(({ type }) => type !== nextSheet.type), nextSheet]),
-      showSheet: (nextSheet) => setSheets((stack) => [...stack.slice(0, -1), nextSheet]),
+      pushSheet: (nextSheet) => setSheets((stack) => appendSheet(stack, nextSheet)),
+      showSheet: (nextSheet) => setSheets((stack) => appendSheet(stack.slice(0, -1), nextSheet)),
       closeSheet: () => setSheets((stack) => stack.slice(0, -1)),
     }),
     [],
