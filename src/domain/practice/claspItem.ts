@@ -1,5 +1,7 @@
-import { collectFindings } from '../check/checkDesign';
+import { createCheckContext } from '../check/checkContext';
 import type { Finding } from '../check/findings';
+import { checkClaspTypes } from '../check/rules/claspTypeRules';
+import { checkUndercuts } from '../check/rules/undercutRules';
 import { getTooth } from '../dentition/dentition';
 import { DEFAULT_NOTATION, type Notation } from '../dentition/notation';
 import { isMolar } from '../dentition/teeth';
@@ -28,7 +30,8 @@ export function findClaspError(
   notation: Notation,
 ): Finding | undefined {
   const components = [clasp, ...planClaspRests(analysis, clasp)];
-  return collectFindings(analysis.dentition, components, notation).find(
+  const context = createCheckContext(analysis.dentition, components, notation);
+  return [...checkClaspTypes(context), ...checkUndercuts(context)].find(
     ({ severity, component, toothPosition }) =>
       severity === 'error' && component === clasp && toothPosition === position,
   );
@@ -81,7 +84,7 @@ function pickDistractors(
 export function generateClaspItem(random: RandomSource, correctAnswer: ClaspType): ClaspItem {
   const condition = correctAnswer === 'rpa' ? 'shallowVestibule' : undefined;
   return sampleUntilAccepted((): ClaspItem | null => {
-    const design = clearUnclaspedUndercuts(generateUncheckedCase(random, { condition }));
+    const design = generateUncheckedCase(random, { condition });
     const positions = filterComponents(design.components, 'clasp')
       .filter((clasp) => clasp.detail === correctAnswer)
       .flatMap((clasp) => clasp.toothPositions);
@@ -90,6 +93,13 @@ export function generateClaspItem(random: RandomSource, correctAnswer: ClaspType
     const distractors = pickDistractors(random, analyzeArch(design.dentition), position);
     if (distractors.length < DISTRACTOR_COUNT || hasErrorOrWarning(design)) return null;
     const options = shuffleElements(random, [correctAnswer, ...distractors]);
-    return { mode: 'whichClasp', topic: 'retention', design, correctAnswer, position, options };
+    return {
+      mode: 'whichClasp',
+      topic: 'retention',
+      design: clearUnclaspedUndercuts(design),
+      correctAnswer,
+      position,
+      options,
+    };
   });
 }

@@ -49,16 +49,13 @@ function hasOnlyError(design: Design, ruleId: FlawRuleId): boolean {
 }
 
 /** Returns null when the design has no site for the flaw, or the check does not confirm it. */
-function injectFlaw(
-  random: RandomSource,
-  correctDesign: Design,
-  ruleId: FlawRuleId,
-): FlawedCase | null {
-  const { dentition, components } = correctDesign;
+function injectFlaw(random: RandomSource, design: Design, ruleId: FlawRuleId): FlawedCase | null {
+  const { dentition, components } = design;
   const analysis = analyzeArch(dentition);
   const mutations = FLAW_TABLE[ruleId].listMutations({ analysis, components });
   // A student could defend returning a design that has a tip.
-  if (mutations.length === 0 || listDesignFindings(correctDesign).length > 0) return null;
+  if (mutations.length === 0 || listDesignFindings(design).length > 0) return null;
+  const correctDesign = clearUnclaspedUndercuts(design);
   const mutation = pickElement(random, mutations);
   const outcome = applyEdits(correctDesign, mutation.map(createEdit));
   if (outcome.isErr() || !hasOnlyError(outcome.value.design, ruleId)) return null;
@@ -75,6 +72,6 @@ function injectFlaw(
 export function generateFlawedCase(random: RandomSource, ruleId: FlawRuleId): FlawedCase {
   return sampleUntilAccepted(() => {
     const design = generateUncheckedCase(random, { condition: FLAW_TABLE[ruleId].condition });
-    return injectFlaw(random, clearUnclaspedUndercuts(design), ruleId);
+    return injectFlaw(random, design, ruleId);
   });
 }
