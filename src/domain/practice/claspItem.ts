@@ -5,7 +5,7 @@ import { checkUndercuts } from '../check/rules/undercutRules';
 import { getTooth } from '../dentition/dentition';
 import { DEFAULT_NOTATION, type Notation } from '../dentition/notation';
 import { isMolar } from '../dentition/teeth';
-import { isBarClasp } from '../framework/claspTable';
+import { CLASP_TABLE, isBarClasp } from '../framework/claspTable';
 import { CLASP_TYPES, filterComponents, type Clasp, type ClaspType } from '../framework/components';
 import { createManualClasp } from '../framework/placement';
 import { planClaspRests } from '../framework/restPlan';
@@ -18,7 +18,7 @@ import {
 import type { ClaspItem } from './items';
 import { pickElement, sampleUntilAccepted, shuffleElements, type RandomSource } from './random';
 import { clearUnclaspedUndercuts } from './survey';
-import { generateUncheckedCase, hasErrorOrWarning } from './surveyedCase';
+import { DISTAL_EXTENSION_CLASSES, generateUncheckedCase, hasErrorOrWarning } from './surveyedCase';
 
 const DISTRACTOR_COUNT = 3;
 
@@ -84,7 +84,10 @@ function pickDistractors(
 export function generateClaspItem(random: RandomSource, correctAnswer: ClaspType): ClaspItem {
   const condition = correctAnswer === 'rpa' ? 'shallowVestibule' : undefined;
   return sampleUntilAccepted((): ClaspItem | null => {
-    const design = generateUncheckedCase(random, { condition });
+    const kennedyClass = CLASP_TABLE[correctAnswer].isStressReleasing
+      ? pickElement(random, DISTAL_EXTENSION_CLASSES)
+      : undefined;
+    const design = generateUncheckedCase(random, { kennedyClass, condition });
     const positions = filterComponents(design.components, 'clasp')
       .filter((clasp) => clasp.detail === correctAnswer)
       .flatMap((clasp) => clasp.toothPositions);

@@ -17,6 +17,8 @@ import { findFulcrumLine, getDistanceInFront } from '../framework/fulcrumLine';
 import { MIN_INDIRECT_RETENTION_MM } from '../framework/indirectRetention';
 import { getRestPoint, hasRestSeat, listRestSeats } from '../framework/restSeats';
 import { getAbutment } from '../kennedy/analyzeArch';
+import type { KennedyClass } from '../kennedy/classifyArch';
+import { DISTAL_EXTENSION_CLASSES } from './surveyedCase';
 
 /** Removes `component`, or replaces it when `replacement` is set. */
 export interface ComponentChange {
@@ -30,6 +32,8 @@ export type Mutation = readonly ComponentChange[];
 interface FlawDefinition {
   /** The clinical condition without which the mutation is not an error. */
   readonly condition?: ClinicalCondition;
+  /** The only classes that can have the flaw. Naming them avoids generating unusable cases. */
+  readonly kennedyClasses?: readonly KennedyClass[];
   readonly listMutations: (framework: FrameworkState) => Mutation[];
 }
 
@@ -137,7 +141,7 @@ function listRigidClaspMutations(framework: FrameworkState): Mutation[] {
 }
 
 function listCanineRingMutations(framework: FrameworkState): Mutation[] {
-  return listClasps(framework, ['rpi', 'rpa', 'akers'])
+  return listClasps(framework, ['rpi', 'rpa'])
     .filter((clasp) => !isOnPosteriorTooth(clasp))
     .map((clasp) => [changeDetail(clasp, 'ring')]);
 }
@@ -180,12 +184,28 @@ const FLAW_DEFINITIONS = {
   'minor-connector-missing': { listMutations: listMinorConnectorRemovals },
   'clasp-without-rest': { listMutations: listClaspRestRemovals },
   'abutment-without-rest': { listMutations: listAbutmentRestRemovals },
-  'indirect-retainer-missing': { listMutations: listIndirectRetainerRemovals },
+  'indirect-retainer-missing': {
+    kennedyClasses: DISTAL_EXTENSION_CLASSES,
+    listMutations: listIndirectRetainerRemovals,
+  },
   'cross-arch-retention-missing': { listMutations: listSideClaspRemovals },
-  'extension-rigid-clasp': { listMutations: listRigidClaspMutations },
-  'mesial-rest-required': { listMutations: listDistalRestMutations },
-  'ring-clasp-not-molar': { listMutations: listCanineRingMutations },
-  'bar-clasp-soft-tissue': { condition: 'shallowVestibule', listMutations: listBarClaspMutations },
+  'extension-rigid-clasp': {
+    kennedyClasses: DISTAL_EXTENSION_CLASSES,
+    listMutations: listRigidClaspMutations,
+  },
+  'mesial-rest-required': {
+    kennedyClasses: DISTAL_EXTENSION_CLASSES,
+    listMutations: listDistalRestMutations,
+  },
+  'ring-clasp-not-molar': {
+    kennedyClasses: DISTAL_EXTENSION_CLASSES,
+    listMutations: listCanineRingMutations,
+  },
+  'bar-clasp-soft-tissue': {
+    condition: 'shallowVestibule',
+    kennedyClasses: DISTAL_EXTENSION_CLASSES,
+    listMutations: listBarClaspMutations,
+  },
   'clasp-undercut-mismatch': { listMutations: listUndercutMismatches },
   'lingual-bar-clearance': {
     condition: 'lingualPlateNeeded',

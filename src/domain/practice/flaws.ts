@@ -70,8 +70,10 @@ function injectFlaw(random: RandomSource, design: Design, ruleId: FlawRuleId): F
 
 /** Returns one case with and without an error of `ruleId`. Only its clasped teeth are surveyed. */
 export function generateFlawedCase(random: RandomSource, ruleId: FlawRuleId): FlawedCase {
+  const { condition, kennedyClasses } = FLAW_TABLE[ruleId];
   return sampleUntilAccepted(() => {
-    const design = generateUncheckedCase(random, { condition: FLAW_TABLE[ruleId].condition });
+    const kennedyClass = kennedyClasses && pickElement(random, kennedyClasses);
+    const design = generateUncheckedCase(random, { kennedyClass, condition });
     return injectFlaw(random, design, ruleId);
   });
 }

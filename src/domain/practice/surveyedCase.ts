@@ -31,6 +31,8 @@ const CLASS_WEIGHTS: readonly Weighted<KennedyClass>[] = [
   { value: 'IV', weight: 1 },
 ];
 
+export const DISTAL_EXTENSION_CLASSES: readonly KennedyClass[] = ['I', 'II'];
+
 const MODIFICATION_COUNTS = [0, 1, 2];
 const CONDITION_PROBABILITY = 0.25;
 
