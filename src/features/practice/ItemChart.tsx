@@ -24,6 +24,7 @@ export function ItemChart({
   const notation = useNotation();
   const insets = useSafeAreaInsets();
   const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const maxHeight = Math.max(safeHeight - reservedHeightPoints, MIN_CHART_HEIGHT_POINTS);
   return (
     <Chart
       {...chartProps}
@@ -32,7 +33,8 @@ export function ItemChart({
       label={describePracticeChart(design, notation)}
       notation={notation}
       showUndercuts
-      style={{ maxHeight: Math.max(safeHeight - reservedHeightPoints, MIN_CHART_HEIGHT_POINTS) }}
+      // Yoga narrows a view with an aspect ratio when `maxHeight` applies.
+      style={{ maxHeight, alignSelf: 'center' }}
     />
   );
 }

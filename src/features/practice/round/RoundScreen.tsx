@@ -1,4 +1,5 @@
 import { useMachine } from '@xstate/react';
+import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { PracticeItem, PracticeMode, RandomSource } from '../../../domain';
@@ -13,6 +14,9 @@ import { INPUT_LOCKED_TAG } from './inputLock';
 import { ProgressSegments } from './ProgressSegments';
 import { RoundHeader } from './RoundHeader';
 import { roundMachine } from './roundMachine';
+
+/** From iOS 26 a swipe to the right anywhere on a screen goes back, but here it approves a card. */
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 interface RoundScreenProps {
   title: string;
@@ -62,6 +66,7 @@ export function RoundScreen({ title, mode, generateItems }: RoundScreenProps): R
 
   return (
     <InputBlocker isEnabled={isLocked}>
+      <Stack.Screen options={SCREEN_OPTIONS} />
       {showsFeedback ? (
         <>
           <RevealedAnswer item={answeredItems[itemIndex]} header={header} />

@@ -46,7 +46,7 @@ export function ScoreRing({ score, maxScore }: ScoreRingProps): ReactElement {
       </Svg>
       <Text variant="display">{score}</Text>
       <Text variant="calloutStrong" color="textSecondary">
-        of {maxScore}
+        {maxScore > 0 ? `of ${maxScore}` : 'correct'}
       </Text>
     </FixedBar>
   );

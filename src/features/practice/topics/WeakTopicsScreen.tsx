@@ -89,7 +89,7 @@ export function WeakTopicsScreen(): ReactElement {
           icon={CircleAlert}
           tone="error"
           title="Your results could not be loaded"
-          message="Nothing has been deleted. Try again."
+          message="Nothing has been deleted."
           action={{ label: 'Retry', onPress: retryRead }}
         />
       )}
