@@ -12,6 +12,7 @@ import { findPlacementProblem } from '../../framework/placement';
 import { planClaspRests } from '../../framework/restPlan';
 import { analyzeArch } from '../../kennedy/analyzeArch';
 import { FLAW_RULE_IDS, generateFlawedCase } from '../flaws';
+import { pickElement, type RandomSource } from '../random';
 import { generateSurveyedCase, hasErrorOrWarning } from '../surveyedCase';
 import { gradeDesign } from './gradeAttempt';
 
@@ -45,19 +46,35 @@ const substitutedDesigns = modelDesigns
     design.components.flatMap((component) => listSubstitutions(design, component)),
   );
 
+/** Applies `count` random substitutions or removals to a generated design. */
+function generateEditedDesign(random: RandomSource, count: number) {
+  let design = generateSurveyedCase(random);
+  for (let index = 0; index < count; index++) {
+    const component = pickElement(random, design.components);
+    const removal = editDesign(design, { type: 'removeComponent', component });
+    design = pickElement(random, [removal, ...listSubstitutions(design, component)]);
+  }
+  return design;
+}
+
+const editedDesigns = [
+  ...substitutedDesigns,
+  ...generateSamples(200, (random) => generateEditedDesign(random, 3)),
+];
+
 describe('gradeDesign over seeded cases', () => {
   it('gives the generated design the best mark at every stage', () => {
     expect(listDistinctMarks(modelDesigns)).toEqual(['best']);
   });
 
   it('marks no stage of an accepted alternative as needing work', () => {
-    const acceptedDesigns = substitutedDesigns.filter((design) => !hasErrorOrWarning(design));
+    const acceptedDesigns = editedDesigns.filter((design) => !hasErrorOrWarning(design));
 
     expect(listDistinctMarks(acceptedDesigns)).toEqual(['acceptable', 'best']);
   });
 
   it('marks a stage as needing work whenever the check has an error or a warning', () => {
-    const verdicts = substitutedDesigns
+    const verdicts = editedDesigns
       .filter(hasErrorOrWarning)
       .map((design) => listDistinctMarks([design]).includes('needsWork'));
 

@@ -92,7 +92,10 @@ function createLeverageRemark(context: GradingContext): Remark {
   if (unrested.length > 0) {
     return {
       mark: 'acceptable',
-      title: 'A better position exists',
+      title:
+        unrested.length < selected.length
+          ? 'Better with one on each side'
+          : 'A better position exists',
       reason: `Your design has a rest in front of the fulcrum line, which resists lifting. The first choice is an indirect retainer on ${formatTeeth(selected)}.`,
       toothPositions: unrested,
     };
@@ -131,14 +134,13 @@ function listExtensionRemarks(context: GradingContext): Remark[] {
   const [{ mark, toothPositions }] = correctedRemarks;
   if (mark === 'needsWork') return correctedRemarks;
   const isAttempted = hasRetainer(context) || listAuxiliaryRetainerPositions(context).length > 0;
-  if (isAttempted) return correctedRemarks;
-  if (isUnfinished(context) || !hasMostRests(context)) return [UNFINISHED_REMARK];
+  if (!isAttempted && (isUnfinished(context) || !hasMostRests(context))) return [UNFINISHED_REMARK];
   const unrested = toothPositions.filter((position) => !hasRestSeat(context.seats, position));
   if (mark !== 'best' || unrested.length === 0) return correctedRemarks;
   return [
     {
       mark,
-      title: 'No separate retainer needed',
+      title: 'The missing rest would serve',
       reason: `The rest that belongs on ${context.formatTeeth(unrested)} also acts as the indirect retainer. Leaving it out is marked once, under Support.`,
       toothPositions: unrested,
     },
@@ -159,7 +161,7 @@ function createAnteriorSaddleRemark({ components }: GradingContext): Remark {
   }
   return {
     mark: 'best',
-    title: 'Molar rests do this job',
+    title: 'No separate retainer needed',
     reason:
       'In Class IV, the rests of the molar clasps stop the front saddle tipping off its ridge.',
     toothPositions: positions,

@@ -31,7 +31,7 @@ function listUnmatchedClasps(clasps: readonly Clasp[], otherClasps: readonly Cla
 
 /** The check accepts one clasp on a side, wherever it is. */
 function findDistributionRemark(context: GradingContext, side: Side): Remark | null {
-  const { components, modelComponents, formatTeeth } = context;
+  const { components, modelComponents, findings, formatTeeth } = context;
   const clasps = listSideClasps(components, side);
   if (clasps.length === 0) return null;
   const modelClasps = listSideClasps(modelComponents, side);
@@ -53,7 +53,8 @@ function findDistributionRemark(context: GradingContext, side: Side): Remark | n
       toothPositions: omitted,
     };
   }
-  if (clasps.length === modelClasps.length) return null;
+  const isExcessReported = findings.some(({ ruleId }) => ruleId === 'clasp-count-excessive');
+  if (clasps.length === modelClasps.length || isExcessReported) return null;
   return {
     mark: 'acceptable',
     title: 'More clasps than this side needs',

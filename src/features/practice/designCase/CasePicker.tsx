@@ -5,8 +5,24 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chart } from '../../../chart';
-import { KENNEDY_CLASSES, type Dentition, type KennedyClass } from '../../../domain';
-import { Button, Icon, OptionButton, Screen, ScreenHeader, spacing, Text } from '../../../ui';
+import {
+  KENNEDY_CLASSES,
+  PRACTICE_TOPICS,
+  TOPIC_LABELS,
+  type Dentition,
+  type KennedyClass,
+} from '../../../domain';
+import {
+  Badge,
+  Button,
+  Icon,
+  OptionButton,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+  spacing,
+  Text,
+} from '../../../ui';
 import { createPartialArch } from '../exerciseIllustrations';
 import { QuestionTitle } from '../questions/QuestionTitle';
 import { useIsCompactHeight } from '../useIsCompactHeight';
@@ -80,6 +96,16 @@ export function CasePicker({ value, onChange, onStart }: CasePickerProps): React
           </OptionButton>
         ))}
       </View>
+      {!isCompact && (
+        <>
+          <SectionHeader title="Marked stage by stage" />
+          <View style={styles.stages}>
+            {PRACTICE_TOPICS.map((topic) => (
+              <Badge key={topic} label={TOPIC_LABELS[topic]} />
+            ))}
+          </View>
+        </>
+      )}
     </Screen>
   );
 }
@@ -95,5 +121,6 @@ const styles = StyleSheet.create({
   },
   tallOption: { paddingVertical: spacing.lg },
   randomLabels: { flex: 1 },
+  stages: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   classOption: { flexGrow: 1, flexBasis: '40%' },
 });

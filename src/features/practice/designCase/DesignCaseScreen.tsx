@@ -1,20 +1,28 @@
-import { useState, type ReactElement } from 'react';
+import { useMachine } from '@xstate/react';
+import type { ReactElement } from 'react';
 
-import type { KennedyClass } from '../../../domain';
+import { InputBlocker } from '../round/InputBlocker';
+import { INPUT_LOCKED_TAG } from '../round/inputLock';
 import { CaseExercise } from './CaseExercise';
 import { CasePicker } from './CasePicker';
+import { caseSelectionMachine } from './caseSelectionMachine';
 
 export function DesignCaseScreen(): ReactElement {
-  const [requestedClass, setRequestedClass] = useState<KennedyClass | null>(null);
-  const [isStarted, setIsStarted] = useState(false);
+  const [snapshot, send] = useMachine(caseSelectionMachine);
+  const { requestedClass } = snapshot.context;
 
-  return isStarted ? (
-    <CaseExercise requestedClass={requestedClass} onNewCase={() => setIsStarted(false)} />
-  ) : (
-    <CasePicker
-      value={requestedClass}
-      onChange={setRequestedClass}
-      onStart={() => setIsStarted(true)}
-    />
+  if (snapshot.matches('started')) {
+    return (
+      <CaseExercise requestedClass={requestedClass} onNewCase={() => send({ type: 'NEXT_CASE' })} />
+    );
+  }
+  return (
+    <InputBlocker isEnabled={snapshot.hasTag(INPUT_LOCKED_TAG)}>
+      <CasePicker
+        value={requestedClass}
+        onChange={(value) => send({ type: 'SELECT_CLASS', requestedClass: value })}
+        onStart={() => send({ type: 'START' })}
+      />
+    </InputBlocker>
   );
 }

@@ -41,8 +41,8 @@ type DesignCaseEvent =
   | { type: 'CLOSE_COMPARISON' }
   | { type: 'RETRY'; keepsDesign: boolean };
 
-function createBlankHistory({ dentition }: Design): History<Design> {
-  return createHistory<Design>({ dentition, components: [], frameworkStatus: 'none' });
+function createBlankDesign({ dentition }: Design): Design {
+  return { dentition, components: [], frameworkStatus: 'none' };
 }
 
 export function getAttempt({ history, classAnswer, requestedClass }: DesignCaseContext): Attempt {
@@ -68,7 +68,7 @@ export const designCaseMachine = setup({
       requestedClass,
       modelDesign,
       classAnswer: null,
-      history: createBlankHistory(modelDesign),
+      history: createHistory(createBlankDesign(modelDesign)),
       submissionCount: 0,
       topicResults: null,
     };
@@ -124,7 +124,7 @@ export const designCaseMachine = setup({
               actions: assign(({ context, event }) => ({
                 history: event.keepsDesign
                   ? context.history
-                  : createBlankHistory(context.modelDesign),
+                  : pushHistory(context.history, createBlankDesign(context.modelDesign)),
               })),
             },
           },

@@ -33,6 +33,7 @@ export function useSavedDesign(design: Design): SavedDesign {
       return null;
     }
     setSavedCase({ design, caseId: result.value.id });
+    showToast({ message: `Saved as “${name}”.`, tone: 'success' });
     return result.value.id;
   }
 

@@ -21,7 +21,7 @@ export function ComparisonCard({ modelDesign, onPress }: ComparisonCardProps): R
       <View style={styles.labels}>
         <Text variant="bodyStrong">Model answer</Text>
         <Text variant="callout" color="textSecondary">
-          Compare it with yours, part by part.
+          Compare it with yours.
         </Text>
       </View>
       <Icon icon={ChevronRight} color="textSecondary" />

@@ -44,7 +44,7 @@ function ComponentNote({ note }: { note: ModelComponentNote }): ReactElement {
         {note.isMatched ? (
           <Badge label="In yours" tone="success" icon={Check} />
         ) : (
-          <Badge label="Not in yours" tone="warning" />
+          <Badge label="Yours differs" tone="warning" />
         )}
       </View>
       <Text variant="callout" color="textSecondary">

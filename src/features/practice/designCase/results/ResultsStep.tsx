@@ -16,7 +16,6 @@ import {
   SectionHeader,
   spacing,
   Text,
-  useAnnouncement,
   type PressHandler,
 } from '../../../../ui';
 import { useNotation } from '../../../settings';
@@ -39,7 +38,6 @@ function describeMarking({ classAnswer, isClassGiven }: Attempt): string {
 }
 
 function SaveActions({ isSaved, saveDesign, exportDesign }: SavedDesign): ReactElement {
-  useAnnouncement(isSaved ? 'Saved as a case' : null);
   return (
     <ListGroup>
       {isSaved ? (

@@ -23,7 +23,7 @@ export function RetrySheet({ visible, onRetry, onClose }: RetrySheetProps): Reac
         <ListRow
           icon={Eraser}
           title="Start from blank"
-          description="Clear your design from the chart."
+          description="Undo brings your design back."
           onPress={() => onRetry(false)}
         />
       </ListGroup>

@@ -12,7 +12,7 @@ const MAX_NAMED_STAGE_COUNT = 2;
 function formatStages({ stages }: AttemptGrade, mark: Mark): string {
   const topics = stages.filter((stage) => stage.mark === mark).map(({ topic }) => topic);
   return topics.length > MAX_NAMED_STAGE_COUNT
-    ? `${topics.length} stages`
+    ? `${topics.length} of the ${stages.length} stages`
     : formatTopicList(topics);
 }
 
@@ -22,7 +22,7 @@ function describeGrade(grade: AttemptGrade): { headline: string; description: st
   }
   if (grade.stages.some(({ mark }) => mark === 'needsWork')) {
     return {
-      headline: 'Not ready for the lab yet',
+      headline: 'Not there yet',
       description: `Look again at ${formatStages(grade, 'needsWork')}.`,
     };
   }
