@@ -23,7 +23,6 @@ export { TextField } from './TextField';
 export { ToggleChip } from './ToggleChip';
 export { Touchable, type PressHandler } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
-export { useBackHandler } from './useBackHandler';
 export { useStableCallback } from './useStableCallback';
 
 export { InlineSheet } from './overlays/InlineSheet';

@@ -57,6 +57,16 @@ describe('Design a Case: feedback', () => {
 
     expect(screen.getByRole('heading', { name: 'Your marks' })).toBeOnTheScreen();
   });
+
+  it('still guards an unsaved design after the model answer was closed', async () => {
+    await renderResultsStep([MESHWORK]);
+    await pressAndSettle('Model answer');
+    await pressAndSettle('Back');
+
+    await pressSystemBack();
+
+    expect(await screen.findByText('Leave this case?')).toBeOnTheScreen();
+  });
 });
 
 describe('Design a Case: another attempt', () => {

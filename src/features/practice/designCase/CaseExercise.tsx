@@ -30,7 +30,11 @@ export function CaseExercise({ requestedClass, onNewCase }: CaseExerciseProps): 
   const { modelDesign, classAnswer, history, submissionCount, topicResults } = snapshot.context;
   const savedDesign = useSavedDesign(history.present);
   const hasUnsavedDesign = history.present.components.length > 0 && !savedDesign.isSaved;
-  useLeaveGuard(hasUnsavedDesign, { title: 'Leave this case?', message: UNSAVED_DESIGN_MESSAGE });
+  const isComparing = snapshot.matches({ step: 'comparison' });
+  useLeaveGuard(hasUnsavedDesign && !isComparing, {
+    title: 'Leave this case?',
+    message: UNSAVED_DESIGN_MESSAGE,
+  });
 
   async function requestNewCase(): Promise<void> {
     const isConfirmed =
@@ -68,7 +72,7 @@ export function CaseExercise({ requestedClass, onNewCase }: CaseExerciseProps): 
         />
       );
     }
-    if (snapshot.matches({ step: 'comparison' })) {
+    if (isComparing) {
       return (
         <ComparisonStep
           design={history.present}

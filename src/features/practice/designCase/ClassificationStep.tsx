@@ -86,7 +86,8 @@ export function ClassificationStep({
           reservedHeightPoints={RESERVED_HEIGHT_POINTS}
         />
       </Card>
-      <Card>
+      {/* The focus stop lets a hardware keyboard scroll to the notes. */}
+      <Card tabIndex={0}>
         <CaseNotes dentition={dentition} />
       </Card>
     </Screen>

@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import Check from 'lucide-react-native/icons/check';
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +22,6 @@ import {
   spacing,
   Text,
   useAnnouncement,
-  useBackHandler,
 } from '../../../../ui';
 import { useNotation } from '../../../settings';
 import { ItemChart } from '../../ItemChart';
@@ -64,7 +64,8 @@ export function ComparisonStep({ design, modelDesign, onBack }: ComparisonStepPr
   const notation = useNotation();
   const [chartOption, setChartOption] = useState<ChartOption>('model');
   const differingPositions = listDifferingPositions(design, modelDesign);
-  useBackHandler(true, onBack);
+  // Android back and the iOS back gesture return to the marks instead of closing the route.
+  usePreventRemove(true, onBack);
   useAnnouncement('Compare your design with the model answer');
 
   return (

@@ -11,6 +11,7 @@ const MAX_NAMED_STAGE_COUNT = 2;
 
 function formatStages({ stages }: AttemptGrade, mark: Mark): string {
   const topics = stages.filter((stage) => stage.mark === mark).map(({ topic }) => topic);
+  if (topics.length === stages.length) return 'every stage';
   return topics.length > MAX_NAMED_STAGE_COUNT
     ? `${topics.length} of the ${stages.length} stages`
     : formatTopicList(topics);
