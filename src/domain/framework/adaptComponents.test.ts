@@ -45,6 +45,14 @@ describe('changing a tooth', () => {
     );
   });
 
+  it('names both teeth of a removed embrasure clasp', () => {
+    const result = applyEdit(buildDesign({ missing: [36] }, MANUAL_EDIT), buildToggleEdit(46));
+
+    expect(result._unsafeUnwrap().notice).toBe(
+      'Removed the minor connector and rest on 46, and the clasp on 47 and 46.',
+    );
+  });
+
   it('splits meshwork around a restored tooth', () => {
     const design = buildDesign({ missing: [34, 35, 36] }, MANUAL_EDIT, buildToggleEdit(35));
 
@@ -95,6 +103,17 @@ describe('changing an undercut in an edited design', () => {
     );
 
     expect(summarizeComponents(design, 'rest')).not.toContain('mesial 35');
+  });
+
+  it('moves the rest of a tooth that has become a terminal abutment', () => {
+    const design = buildDesign(
+      { missing: [36], undercuts: { 35: 'MB' } },
+      MANUAL_EDIT,
+      buildToggleEdit(37),
+      buildUndercutEdit(35, 'DB'),
+    );
+
+    expect(summarizeComponents(design, 'rest')).toEqual(['mesial 47', 'distal 46', 'mesial 35']);
   });
 
   it('does not restore a deleted rest', () => {

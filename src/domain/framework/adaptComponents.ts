@@ -1,4 +1,4 @@
-import { differenceBy, partition, uniq } from 'es-toolkit/array';
+import { differenceBy, groupBy, partition, uniq } from 'es-toolkit/array';
 
 import { formatList, formatToothList, type Notation } from '../dentition/notation';
 import { groupConsecutivePositions, sortPositions, type Arch } from '../dentition/teeth';
@@ -15,7 +15,7 @@ import {
 } from './components';
 import { buildMinorConnectors, listAttachments } from './minorConnectors';
 import { findToothProblem } from './placement';
-import { planClaspRests } from './restPlan';
+import { planClaspRests, planRests } from './restPlan';
 
 export interface Adaptation {
   readonly components: readonly Component[];
@@ -47,9 +47,17 @@ function describeRemoval(
   notation: Notation,
 ): string | null {
   if (parts.length === 0) return null;
-  const labels = uniq(parts.map((part) => COMPONENT_TYPE_LABELS[part.type].toLowerCase()));
-  const positions = sortPositions(uniq(parts.flatMap((part) => part.toothPositions)));
-  return `Removed the ${formatList(labels)} on ${formatToothList(arch, positions, notation)}.`;
+  const removals = Object.values(groupBy(parts, (part) => part.type)).map((typeParts) => {
+    const positions = sortPositions(uniq(typeParts.flatMap((part) => part.toothPositions)));
+    return {
+      label: COMPONENT_TYPE_LABELS[typeParts[0].type].toLowerCase(),
+      location: `on ${formatToothList(arch, positions, notation)}`,
+    };
+  });
+  const clauses = Object.entries(groupBy(removals, ({ location }) => location)).map(
+    ([location, group]) => `the ${formatList(group.map(({ label }) => label))} ${location}`,
+  );
+  return `Removed ${clauses.join(', and ')}.`;
 }
 
 /** Removes or trims the components that are impossible in `analysis`, and keeps all others. */
@@ -68,8 +76,11 @@ export function removeImpossibleComponents(
       (position) => findToothProblem(analysis, component, position, notation) === null,
     );
     if (invalidPositions.length === 0) return [component];
-    removedParts.push({ ...component, toothPositions: invalidPositions });
-    return trimComponent(component, validPositions);
+    const remainder = trimComponent(component, validPositions);
+    removedParts.push(
+      remainder.length > 0 ? { ...component, toothPositions: invalidPositions } : component,
+    );
+    return remainder;
   });
   return {
     components: adaptedComponents,
@@ -94,18 +105,18 @@ export function updateGeneratedClasp(
   const replacement = replanClasp(analysis, filterComponents(components, 'clasp'), position);
   const previousRests = planClaspRests(previous.analysis, clasp);
   const nextRests = planClaspRests(analysis, replacement);
-  const obsoleteRests = differenceBy(previousRests, nextRests, getComponentKey);
-  const retainedComponents: readonly Component[] = replaceComponent(
-    components,
-    clasp,
-    replacement,
-  ).filter(
+  const obsoleteRests = differenceBy(
+    previousRests,
+    planRests(analysis, [replacement]),
+    getComponentKey,
+  );
+  const [removedRests, retainedComponents] = partition(
+    replaceComponent(components, clasp, replacement),
     (component) =>
-      component.source === 'manual' ||
-      !obsoleteRests.some((rest) => isSameComponent(rest, component)),
+      component.source === 'auto' && obsoleteRests.some((rest) => isSameComponent(rest, component)),
   );
-  return differenceBy(nextRests, previousRests, getComponentKey).reduce(
-    addComponent,
-    retainedComponents,
-  );
+  // A removed rest may be the tooth's only one, so the new clasp then gets all of its rests.
+  const addedRests =
+    removedRests.length > 0 ? nextRests : differenceBy(nextRests, previousRests, getComponentKey);
+  return addedRests.reduce<readonly Component[]>(addComponent, retainedComponents);
 }
