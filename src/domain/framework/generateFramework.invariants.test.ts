@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { classifiableDentitionArbitrary, PROPERTY_SEED } from '../../../tests/helpers/arbitraries';
+import { mirrorDentition } from '../../../tests/helpers/designBuilders';
 import {
   analyzeArch,
   ARCHES,
@@ -35,11 +36,6 @@ function listAllPatterns() {
 
 function listSurveyedDentitions() {
   return fc.sample(classifiableDentitionArbitrary, { seed: PROPERTY_SEED, numRuns: 5000 });
-}
-
-function mirrorDentition(dentition) {
-  const teeth = dentition.teeth.map((tooth) => ({ ...tooth, position: 17 - tooth.position }));
-  return { ...dentition, teeth: teeth.reverse() };
 }
 
 function mirrorComponent(component) {
