@@ -53,7 +53,7 @@ export const CLASP_SELECTION_TABLE = {
     situation: 'Bounded abutment, undercut away from the space',
     claspType: 'akers',
     reason:
-      'The tooth borders no free end, so a rigid clasp is safe. The undercut is on the half away from the minor connector, where the flexible tip of an Akers arm ends.',
+      'The tooth borders no free end, so a simple cast clasp is the usual choice. The undercut is on the half away from the minor connector, where the flexible tip of an Akers arm ends.',
   },
   spanAdjacent: {
     situation: 'Bounded abutment, undercut next to the space',
@@ -69,7 +69,7 @@ export const CLASP_SELECTION_TABLE = {
   },
 } as const satisfies Record<string, ClaspSelection>;
 
-export function selectClasp(analysis: ArchAnalysis, position: number): ClaspSelection {
+function findSelectionRow(analysis: ArchAnalysis, position: number): ClaspSelection {
   const { undercutLocation } = getTooth(analysis.dentition, position);
   if (undercutLocation === 'none') return CLASP_SELECTION_TABLE.unsurveyed;
   const { role, adjacentHalf } = getAbutment(analysis, position);
@@ -81,4 +81,41 @@ export function selectClasp(analysis: ArchAnalysis, position: number): ClaspSele
   const undercutHalf = getUndercutHalf(undercutLocation);
   if (isMolar(position) && undercutHalf === 'mesial') return CLASP_SELECTION_TABLE.molarMesial;
   return CLASP_SELECTION_TABLE[undercutHalf === adjacentHalf ? 'spanAdjacent' : 'spanOpposite'];
+}
+
+/** Returns null when the reason in `row` holds for the tooth at `position`. */
+function findReasonOverride(
+  analysis: ArchAnalysis,
+  position: number,
+  row: ClaspSelection,
+): string | null {
+  const { role, spanFacingHalves } = getAbutment(analysis, position);
+  if (row === CLASP_SELECTION_TABLE.unsurveyed) {
+    return role === 'terminal'
+      ? 'No undercut is recorded, so an Akers clasp stands in. Set the undercut to find a clasp that releases or flexes, as a free end needs.'
+      : null;
+  }
+  if (role === 'terminal' && !spanFacingHalves.includes('distal')) {
+    return 'This is the usual free-end clasp for this undercut. Here the saddle crosses the midline to meet the tooth from the front, so the clasp may not release it. Confirm it with your instructor.';
+  }
+  if (role !== 'terminal' && analysis.kennedyClass === 'I') {
+    return 'This clasp reaches the undercut, but in Class I the tooth is better left unclasped. A cast arm in front of the fulcrum line pulls on it as the saddles sink.';
+  }
+  if (
+    analysis.kennedyClass === 'II' &&
+    row === CLASP_SELECTION_TABLE.spanOpposite &&
+    !isMolar(position)
+  ) {
+    return 'The tooth borders no free end, and an Akers arm reaches its undercut. Many schools use wrought wire here instead, because the tooth stands in front of the fulcrum line.';
+  }
+  if (role === 'auxiliary' && row === CLASP_SELECTION_TABLE.spanAdjacent) {
+    return 'The tooth borders no space and its undercut is mesial, so the arm starts on the distal side and runs forward to it.';
+  }
+  return null;
+}
+
+export function selectClasp(analysis: ArchAnalysis, position: number): ClaspSelection {
+  const row = findSelectionRow(analysis, position);
+  const reason = findReasonOverride(analysis, position, row);
+  return reason === null ? row : { ...row, reason };
 }

@@ -2,10 +2,14 @@ import type { Dentition } from '../dentition/dentition';
 import { createToothFormatter, type Notation, type ToothFormatter } from '../dentition/notation';
 import { isIncisor } from '../dentition/teeth';
 import { analyzeArch, getAbutment, type ArchAnalysis } from '../kennedy/analyzeArch';
+import { getClaspLayout } from './claspLayout';
+import { planClasps } from './claspPlan';
 import { selectClasp } from './claspSelection';
 import { CLASP_TABLE } from './claspTable';
 import {
   findClasp,
+  findMajorConnector,
+  isSameComponent,
   type Clasp,
   type Component,
   type IndirectRetainer,
@@ -14,9 +18,15 @@ import {
   type Rest,
 } from './components';
 import { findFulcrumLine } from './fulcrumLine';
-import { selectIndirectRetainerTeeth } from './indirectRetention';
+import { listPlatedPositions } from './generateFramework';
+import {
+  getSeatDistance,
+  MIN_INDIRECT_RETENTION_MM,
+  selectIndirectRetainerTeeth,
+} from './indirectRetention';
 import { selectMajorConnector } from './majorConnectorSelection';
 import { MAJOR_CONNECTOR_TABLE } from './majorConnectorTable';
+import { listRestSeats } from './restSeats';
 import { REST_TABLE } from './restTable';
 
 interface ExplanationContext extends ToothFormatter {
@@ -34,8 +44,10 @@ function explainRest(
   if (rest.detail === 'cingulum') {
     return `${tooth} has no occlusal surface, so it supports the framework on its cingulum, close to the root.`;
   }
-  if (role === 'terminal' && rest.detail === 'mesial') {
-    return `${tooth} borders a free end. With the rest on the mesial side, the sinking saddle does not tip the tooth backwards.`;
+  if (role === 'terminal' && spanFacingHalves.includes('distal')) {
+    return rest.detail === 'mesial'
+      ? `${tooth} borders a free end. With the rest on the mesial side, the sinking saddle does not tip the tooth backwards.`
+      : `${tooth} borders a free end, so a distal rest tends to tip it backwards. A combination clasp or a modified T-bar eases the strain, but a mesial rest is better.`;
   }
   if (spanFacingHalves.includes(rest.detail)) {
     return `The rest sits next to the space, so ${tooth} takes the load of the saddle directly.`;
@@ -45,27 +57,45 @@ function explainRest(
     : REST_TABLE[rest.detail].description;
 }
 
-function explainClasp({ analysis }: ExplanationContext, clasp: Clasp): string {
-  const isAuxiliary = clasp.toothPositions.every(
-    (position) => getAbutment(analysis, position).role === 'auxiliary',
-  );
-  if (clasp.detail === 'embrasure' && isAuxiliary) {
+function explainClasp(
+  { analysis, components, formatTooth }: ExplanationContext,
+  clasp: Clasp,
+): string {
+  const [position] = clasp.toothPositions;
+  if (
+    clasp.detail === 'embrasure' &&
+    planClasps(analysis).some((planned) => isSameComponent(planned, clasp))
+  ) {
     return 'This side needs retention at the back but has no space there, so the clasp crosses between two teeth and grips both.';
   }
-  const selection = selectClasp(analysis, clasp.toothPositions[0]);
-  return selection.claspType === clasp.detail
-    ? selection.reason
-    : CLASP_TABLE[clasp.detail].description;
+  const selection = selectClasp(analysis, position);
+  if (selection.claspType === clasp.detail) return selection.reason;
+  const { description, reachedHalf } = CLASP_TABLE[clasp.detail];
+  const isRelativeToSpan = reachedHalf === 'spanAdjacent' || reachedHalf === 'spanOpposite';
+  if (!isRelativeToSpan || getAbutment(analysis, position).role !== 'auxiliary') return description;
+  const { originHalf, tipHalf } = getClaspLayout(
+    analysis,
+    listRestSeats(components),
+    clasp,
+    position,
+  );
+  return `${formatTooth(position)} borders no space, so the arm starts on its ${originHalf} side and ends in a ${tipHalf} undercut.`;
 }
 
 function explainMinorConnector(
-  { analysis, formatTeeth }: ExplanationContext,
+  { analysis, components, formatTeeth }: ExplanationContext,
   { toothPositions, detail }: MinorConnector,
 ): string {
+  const [position] = toothPositions;
   const teeth = formatTeeth(toothPositions);
-  const { spanFacingHalves } = getAbutment(analysis, toothPositions[0]);
-  return spanFacingHalves.some((half) => half === detail)
-    ? `This proximal plate joins the parts on ${teeth} to the meshwork and guides the denture into place.`
+  if (getAbutment(analysis, position).spanFacingHalves.some((half) => half === detail)) {
+    return `This proximal plate rises from the meshwork and slides along ${teeth}, guiding the denture into place. It carries any rest or arm on that side.`;
+  }
+  const isPlated =
+    findMajorConnector(components)?.detail === 'lingualPlate' &&
+    listPlatedPositions(analysis).includes(position);
+  return isPlated
+    ? `It joins the parts on ${teeth} to the lingual plate, and merges with it.`
     : `It joins the parts on ${teeth} to the major connector, crossing the gum margin at a right angle.`;
 }
 
@@ -73,18 +103,30 @@ function explainIndirectRetainer(
   { analysis, components, formatTeeth }: ExplanationContext,
   { toothPositions }: IndirectRetainer,
 ): string {
+  if (analysis.kennedyClass === 'IV') {
+    return 'A front saddle tips about the rests beside it, so only a rest far behind them resists that. The rests of molar clasps usually do this job.';
+  }
+  const line = findFulcrumLine(analysis, components);
+  if (line === null)
+    return 'This rest only supports the framework. It gives no indirect retention here.';
   const purpose =
     'When sticky food lifts a free-end saddle, a rest in front of the fulcrum line stops the denture rotating.';
-  const selected = selectIndirectRetainerTeeth(analysis, findFulcrumLine(analysis, components));
+  const selected = selectIndirectRetainerTeeth(analysis, line);
   if (!toothPositions.every((position) => selected.includes(position))) return purpose;
-  const teeth = formatTeeth(toothPositions);
-  return toothPositions.some(isIncisor)
-    ? `${purpose} No canine or premolar stands there, which leaves ${teeth}.`
-    : `${purpose} Among the canines and premolars, the leverage is greatest on ${teeth}.`;
+  const teeth = formatTeeth(selected);
+  const choice = toothPositions.some(isIncisor)
+    ? `No canine or premolar offers a seat there, which leaves ${teeth}.`
+    : `Among the canines and premolars, the leverage is greatest on ${teeth}.`;
+  const isNearLine = listRestSeats(components)
+    .filter((seat) => toothPositions.includes(seat.position))
+    .every((seat) => getSeatDistance(analysis, line, seat) < MIN_INDIRECT_RETENTION_MM);
+  return isNearLine
+    ? `${purpose} ${choice} So close to the line, it helps only a little.`
+    : `${purpose} ${choice}`;
 }
 
 function explainMeshwork({ analysis, formatRange }: ExplanationContext, mesh: Meshwork): string {
-  const purpose = `The lattice anchors the acrylic base and the replacement teeth over ${formatRange(mesh.toothPositions)}.`;
+  const purpose = `The lattice anchors the acrylic base of the saddle over ${formatRange(mesh.toothPositions)}.`;
   const span = analysis.spans.find(({ saddlePositions }) =>
     saddlePositions.includes(mesh.toothPositions[0]),
   );

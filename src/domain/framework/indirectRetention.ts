@@ -3,7 +3,7 @@ import { getSide, isIncisor, isMolar, SIDES } from '../dentition/teeth';
 import { isExtensionSide, type ArchAnalysis } from '../kennedy/analyzeArch';
 import { getDistanceInFront, type FulcrumLine } from './fulcrumLine';
 import { planSupportRests } from './restPlan';
-import { getRestPoint } from './restSeats';
+import { getRestPoint, type RestSeat } from './restSeats';
 
 /** A rest within this distance of the fulcrum line lies on it. */
 export const FULCRUM_LINE_TOLERANCE_MM = 0.5;
@@ -13,13 +13,22 @@ export const MIN_INDIRECT_RETENTION_MM = 5;
 
 const TIE_TOLERANCE_MM = 1e-6;
 
+/** Returns millimetres in front of `line`. */
+export function getSeatDistance(
+  analysis: ArchAnalysis,
+  line: FulcrumLine,
+  { position, surface }: Pick<RestSeat, 'position' | 'surface'>,
+): number {
+  return getDistanceInFront(line, getRestPoint(analysis.dentition.arch, position, surface));
+}
+
 function isEligible(analysis: ArchAnalysis, line: FulcrumLine, position: number): boolean {
   const [start, end] = line.ends;
   if (position <= start.position || position >= end.position) return false;
-  return planSupportRests(analysis, position).some(({ detail }) => {
-    const restPoint = getRestPoint(analysis.dentition.arch, position, detail);
-    return getDistanceInFront(line, restPoint) > FULCRUM_LINE_TOLERANCE_MM;
-  });
+  return planSupportRests(analysis, position).some(
+    ({ detail }) =>
+      getSeatDistance(analysis, line, { position, surface: detail }) > FULCRUM_LINE_TOLERANCE_MM,
+  );
 }
 
 /** Returns at most one position. A tie goes to the side without the distal extension. */

@@ -16,7 +16,7 @@ const SELECTIONS = {
   lingualPlateNeeded: {
     connectorType: 'lingualPlate',
     reason:
-      'This case is marked as needing a plate. It gains its rigidity by rising onto the teeth, so it needs little depth and braces the incisors.',
+      'A shallow floor of the mouth, tori or weak incisors rule out a bar. A plate rises onto the teeth and braces them, so it is rigid with little depth.',
   },
   palatalTorus: {
     connectorType: 'anteriorPosteriorStrap',

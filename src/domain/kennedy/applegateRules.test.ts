@@ -6,6 +6,7 @@ it.each([
   [2, { missing: [26] }, null],
   [3, { missing: [36, 37], usedAsAbutments: [38] }, 'Counted: 38. Ignored: 48.'],
   [4, { missing: [37, 47], replaced: [37] }, 'Counted: 37. Ignored: 47.'],
+  [4, { missing: [36, 37] }, 'Ignored: 37. The base still covers the ridge at 37.'],
   [5, { missing: [36, 37, 45] }, '36–37: a free end on one side is Class II.'],
   [6, { missing: [36, 37, 45] }, 'Also missing: 45.'],
   [7, { missing: [36, 37, 45, 44, 41] }, '2 spaces give modification 2.'],

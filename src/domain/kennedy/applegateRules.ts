@@ -33,15 +33,19 @@ const CLASS_PATTERNS = {
 
 /** Outcomes of rules 2, 3 and 4. */
 function listMolarOutcomes(dentition: Dentition, notation: Notation): (string | null)[] {
+  const saddlePositions = findEdentulousSpans(dentition).flatMap((span) => span.saddlePositions);
   const describeMolars = (toothType: ToothType, missing: boolean): string | null => {
     const positions = SIDES.map((side) => getPosition(side, toothType)).filter(
       (position) => getTooth(dentition, position).missing === missing,
     );
     const counted = positions.filter((position) => isToothCounted(dentition, position));
     const ignored = positions.filter((position) => !counted.includes(position));
+    const covered = ignored.filter((position) => saddlePositions.includes(position));
     const sentences = [
       counted.length > 0 && `Counted: ${formatToothList(dentition.arch, counted, notation)}.`,
       ignored.length > 0 && `Ignored: ${formatToothList(dentition.arch, ignored, notation)}.`,
+      covered.length > 0 &&
+        `The base still covers the ridge at ${formatToothList(dentition.arch, covered, notation)}.`,
     ];
     return positions.length > 0 ? sentences.filter(Boolean).join(' ') : null;
   };

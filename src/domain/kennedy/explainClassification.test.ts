@@ -28,3 +28,15 @@ it('uses the given notation', () => {
     'The bounded space at LR6 decides the class. There is no other space.',
   );
 });
+
+it('says why an anterior span on one side is not Class IV', () => {
+  expect(explainClassification(buildDentition({ missing: [11, 12, 13] }), 'FDI')).toBe(
+    'The only space, at 11–13, is bounded. Unlike Class IV, it does not cross the midline.',
+  );
+});
+
+it('says why a standing third molar leaves the arch edentulous', () => {
+  expect(explainClassification(buildDentition({ remaining: [38] }), 'FDI')).toBe(
+    'A third molar counts only as an abutment. Without one, this arch needs a complete denture.',
+  );
+});

@@ -1,6 +1,6 @@
 import type { Dentition } from '../dentition/dentition';
 import { formatList, formatToothRange, type Notation } from '../dentition/notation';
-import { getQuadrantIndex, type Arch } from '../dentition/teeth';
+import { getQuadrantIndex, isIncisor, type Arch } from '../dentition/teeth';
 import { classifyArch, type Classification } from './classifyArch';
 import type { Span } from './spans';
 
@@ -55,7 +55,9 @@ function describeClass(
     case 'II':
       return `The free-end space at ${ranges} decides the class. ${modifications}`;
     case 'III':
-      return `The bounded space at ${ranges} decides the class. ${modifications}`;
+      return spans.length === 1 && spans[0].positions.some(isIncisor)
+        ? `The only space, at ${ranges}, is bounded. Unlike Class IV, it does not cross the midline.`
+        : `The bounded space at ${ranges} decides the class. ${modifications}`;
     case 'IV':
       return `The only space, at ${ranges}, crosses the midline. Class IV has no modifications.`;
   }
@@ -65,6 +67,9 @@ function describeClass(
 export function explainClassification(dentition: Dentition, notation: Notation): string {
   return classifyArch(dentition).match(
     (classification) => describeClass(dentition, classification, notation),
-    () => 'No tooth is left to hold a framework. This arch needs a complete denture.',
+    () =>
+      dentition.teeth.every((tooth) => tooth.missing)
+        ? 'No tooth is left to hold a framework. This arch needs a complete denture.'
+        : 'A third molar counts only as an abutment. Without one, this arch needs a complete denture.',
   );
 }
