@@ -1,7 +1,12 @@
 import { extendCase, LOWER_CLASS_II, UPPER_CLASS_I } from '../../../tests/helpers/checkFixtures';
-import { buildComponent, buildDesign, parseFdiNumber } from '../../../tests/helpers/designBuilders';
+import {
+  buildAddEdit,
+  buildComponent,
+  buildDesign,
+  parseFdiNumber,
+} from '../../../tests/helpers/designBuilders';
 import { findClasp, findMajorConnector } from '../framework/components';
-import { assessAlternatives } from './assessComponent';
+import { assessAlternatives, assessComponent } from './assessComponent';
 
 function assessClasps(fdiNumber, location) {
   const design = buildDesign(extendCase(LOWER_CLASS_II, { undercuts: { [fdiNumber]: location } }));
@@ -89,4 +94,27 @@ it('rates flexible major connectors as unsuitable in Class I', () => {
   const assessments = assessAlternatives(design, findMajorConnector(design.components), 1, 'FDI');
 
   expect(listDetails(assessments, 'unsuitable')).toEqual(['palatalStrap', 'horseshoe']);
+});
+
+it.each([
+  ['an Akers on a terminal abutment', 35, 'akers'],
+  ['a reverse Akers that lacks its second rest', 47, 'reverseAkers'],
+])('does not blame the correct mesial rest under %s', (_, fdiNumber, claspType) => {
+  const design = buildDesign(
+    extendCase(LOWER_CLASS_II, { undercuts: { 47: 'MB' } }),
+    buildAddEdit('clasp', claspType, fdiNumber),
+  );
+
+  const assessment = assessComponent(design, buildComponent('rest', 'mesial', fdiNumber), 'FDI');
+
+  expect(assessment.suitability).toBe('best');
+});
+
+it('rates giving up the second rest of a reverse Akers as unsuitable', () => {
+  const design = buildDesign(extendCase(LOWER_CLASS_II, { undercuts: { 45: 'DB' } }));
+  const rest = buildComponent('rest', 'mesial', 45);
+
+  const assessments = assessAlternatives(design, rest, parseFdiNumber(45), 'FDI');
+
+  expect(listDetails(assessments, 'unsuitable')).toEqual(['distal']);
 });

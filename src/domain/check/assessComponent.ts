@@ -12,6 +12,7 @@ import {
   REST_SURFACES,
   type Clasp,
   type Component,
+  type Rest,
 } from '../framework/components';
 import type { Design } from '../framework/design';
 import { explainComponent } from '../framework/explainComponent';
@@ -22,6 +23,7 @@ import { planClaspRests } from '../framework/restPlan';
 import { hasRestSeat, listRestSeats } from '../framework/restSeats';
 import { analyzeArch, type ArchAnalysis } from '../kennedy/analyzeArch';
 import { collectFindings } from './checkDesign';
+import { isRequiredRestFinding } from './findings';
 
 export type Suitability = 'best' | 'acceptable' | 'unsuitable' | 'impossible';
 
@@ -105,6 +107,23 @@ export function assessComponent(
   };
 }
 
+/** A suitable surface is still a bad exchange when the clasp loses its required rest by it. */
+function assessMovedRest(
+  design: Pick<Design, 'dentition' | 'components'>,
+  rest: Rest,
+  notation: Notation,
+): Assessment {
+  const assessment = assessComponent(design, rest, notation);
+  if (assessment.suitability === 'impossible' || assessment.suitability === 'unsuitable')
+    return assessment;
+  const finding = collectFindings(design.dentition, design.components, notation)
+    .filter(isRequiredRestFinding)
+    .find(({ toothPosition }) => toothPosition === rest.toothPositions[0]);
+  return finding
+    ? { component: rest, suitability: 'unsuitable', reason: finding.message }
+    : assessment;
+}
+
 /** Returns every clasp type, rest surface or major connector type for the place of `component`. */
 export function listVariants(
   analysis: ArchAnalysis,
@@ -138,6 +157,9 @@ export function assessAlternatives(
   return listVariants(analyzeArch(dentition), component, position).map((variant) => {
     const candidate = variant.detail === component.detail ? component : variant;
     const candidateComponents = replaceComponent(components, component, candidate);
-    return assessComponent({ dentition, components: candidateComponents }, candidate, notation);
+    const design = { dentition, components: candidateComponents };
+    return candidate.type === 'rest' && candidate !== component
+      ? assessMovedRest(design, candidate, notation)
+      : assessComponent(design, candidate, notation);
   });
 }

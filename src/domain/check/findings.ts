@@ -26,3 +26,8 @@ export interface Finding {
   /** The component that does not suit the case. Absent when something is missing instead. */
   readonly component?: Component;
 }
+
+/** `clasp-undercut-mismatch` also reports a suitable clasp that lacks its required rest. */
+export function isRequiredRestFinding({ ruleId, component }: Finding): boolean {
+  return ruleId === 'clasp-undercut-mismatch' && component?.type !== 'clasp';
+}

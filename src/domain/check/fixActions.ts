@@ -1,5 +1,6 @@
 import { formatList } from '../dentition/notation';
-import { replanClasp } from '../framework/claspPlan';
+import { getSide, type Side } from '../dentition/teeth';
+import { planClasps, replanClasp } from '../framework/claspPlan';
 import { CLASP_TABLE } from '../framework/claspTable';
 import { createComponent, type Clasp, type Component, type Rest } from '../framework/components';
 import type { DesignEdit } from '../framework/edits';
@@ -58,18 +59,55 @@ function createMesialRestEdit(position: number): DesignEdit {
 }
 
 /** Replaces the tooth's distal rest, if it has one, with a mesial rest. */
-export function createMesialRestFix({ formatTooth }: CheckContext, position: number): Fix {
-  return createEditFix(`Use a mesial rest on ${formatTooth(position)}`, [
-    createMesialRestEdit(position),
-  ]);
+export function createMesialRestFix({ seats, formatTooth }: CheckContext, position: number): Fix {
+  const change = hasRestSeat(seats, position, 'mesial')
+    ? 'Remove the distal rest'
+    : 'Use a mesial rest';
+  return createEditFix(`${change} on ${formatTooth(position)}`, [createMesialRestEdit(position)]);
 }
 
-export function listClaspAssemblyEdits({ analysis }: CheckContext, clasp: Clasp): DesignEdit[] {
+function listClaspAssemblyEdits({ analysis }: CheckContext, clasp: Clasp): DesignEdit[] {
   return [...planClaspRests(analysis, clasp), clasp].map(createAddEdit);
 }
 
 export function formatClasp({ formatTeeth }: CheckContext, clasp: Clasp): string {
   return `${CLASP_TABLE[clasp.detail].phrase} on ${formatTeeth(clasp.toothPositions)}`;
+}
+
+export function listPlannedOnSide({ analysis }: CheckContext, side: Side): Clasp[] {
+  return planClasps(analysis).filter((clasp) => getSide(clasp.toothPositions[0]) === side);
+}
+
+function formatClasps(context: CheckContext, clasps: readonly Clasp[]): string {
+  return formatList(clasps.map((clasp) => formatClasp(context, clasp)));
+}
+
+export function createAddClaspsFix(context: CheckContext, clasps: readonly Clasp[]): Fix {
+  return createEditFix(
+    `Add ${formatClasps(context, clasps)}`,
+    clasps.flatMap((clasp) => listClaspAssemblyEdits(context, clasp)),
+  );
+}
+
+/** A side's only clasp is exchanged for the generator's, because removing it alone is an error. */
+export function createRemoveClaspFix(
+  context: CheckContext,
+  { clasp, position }: ClaspedTooth,
+): Fix {
+  const side = getSide(position);
+  const removal = createRemoveEdit(clasp);
+  if (
+    context.clasps.some((other) => other !== clasp && getSide(other.toothPositions[0]) === side)
+  ) {
+    return createEditFix(`Remove the clasp on ${context.formatTeeth(clasp.toothPositions)}`, [
+      removal,
+    ]);
+  }
+  const plannedClasps = listPlannedOnSide(context, side);
+  return createEditFix(`Use ${formatClasps(context, plannedClasps)} instead`, [
+    removal,
+    ...plannedClasps.flatMap((planned) => listClaspAssemblyEdits(context, planned)),
+  ]);
 }
 
 /** Replaces the tooth's clasp with the generator's choice and the rests that go with it. */

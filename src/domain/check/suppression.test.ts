@@ -66,6 +66,15 @@ describe('a missing rest', () => {
     expect(summarizeFindings(design)).toEqual(['tip abutment-without-rest 22']);
   });
 
+  it('suppresses the Class IV support tip when only the clasp requires it', () => {
+    const design = buildDesign(
+      extendCase(UPPER_CLASS_IV, { missing: [12, 13], undercuts: { 14: 'MB' } }),
+      buildRemoveEdit('rest', 'distal', 14),
+    );
+
+    expect(summarizeFindings(design)).toEqual(['error clasp-undercut-mismatch 14']);
+  });
+
   it('does not hide an error when it is only a tip', () => {
     const design = buildDesign(
       extendCase(LOWER_CLASS_I, { missing: [41] }),

@@ -1,4 +1,4 @@
-import type { Finding } from './findings';
+import { isRequiredRestFinding, type Finding } from './findings';
 import { RULE_TABLE, type RuleId } from './ruleTable';
 
 const REST_FAULT_RULE_IDS: readonly RuleId[] = [
@@ -24,7 +24,8 @@ function isSuppressedByRestFault(finding: Finding, cause: Finding): boolean {
     finding.ruleId === 'class-4-anterior-support';
   // A tip may be left as it is, so it must not hide an error or a warning.
   const isOutranked = cause.severity === 'tip' && finding.severity !== 'tip';
-  return dependsOnRests && !isOutranked && REST_FAULT_RULE_IDS.includes(cause.ruleId);
+  const isRestFault = REST_FAULT_RULE_IDS.includes(cause.ruleId) || isRequiredRestFinding(cause);
+  return dependsOnRests && !isOutranked && isRestFault;
 }
 
 function isSuppressedBy(finding: Finding, cause: Finding): boolean {

@@ -165,3 +165,8 @@ export function isBarClasp(claspType: ClaspType): boolean {
 export function isCastClasp(claspType: ClaspType): boolean {
   return CLASP_TABLE[claspType].retentiveArm !== 'wroughtWire';
 }
+
+/** True for a clasp that neither releases nor flexes when a distal extension sinks. */
+export function isRigidClasp(claspType: ClaspType): boolean {
+  return claspType === 'akers' || claspType === 'ring' || claspType === 'embrasure';
+}

@@ -47,6 +47,15 @@ describe('retention-not-opposed', () => {
     expect(summarizeFindings(design)).toEqual(['tip retention-not-opposed']);
   });
 
+  it('does not count a lingual undercut that the clasp cannot enter', () => {
+    const design = buildDesign(
+      extendCase(LOWER_CLASS_I, { undercuts: { 35: 'DL' } }),
+      buildAddEdit('clasp', 'rpi', 35),
+    );
+
+    expect(summarizeFindings(design)).toEqual(['error clasp-undercut-mismatch 35']);
+  });
+
   it('accepts lingual retention on both sides', () => {
     const design = buildDesign(extendCase(LOWER_CLASS_I, { undercuts: { 45: 'DL', 35: 'DL' } }));
 

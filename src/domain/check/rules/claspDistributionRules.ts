@@ -1,32 +1,13 @@
 import { getSide, isMolar, SIDES, type Side } from '../../dentition/teeth';
-import { getUndercutFace, type ToothFace } from '../../dentition/undercuts';
-import { planClasps } from '../../framework/claspPlan';
-import type { Clasp } from '../../framework/components';
+import type { ToothFace } from '../../dentition/undercuts';
+import { getClaspLayout } from '../../framework/claspLayout';
 import { listRemainingOnSide } from '../../kennedy/analyzeArch';
-import { formatList } from '../../dentition/notation';
 import type { CheckContext, ClaspedTooth } from '../checkContext';
 import type { Finding } from '../findings';
-import {
-  createEditFix,
-  createUndercutAction,
-  formatClasp,
-  listClaspAssemblyEdits,
-  type Fix,
-} from '../fixActions';
+import { createAddClaspsFix, createUndercutAction, listPlannedOnSide } from '../fixActions';
 
 function listClaspedOnSide({ claspedTeeth }: CheckContext, side: Side): ClaspedTooth[] {
   return claspedTeeth.filter(({ position }) => getSide(position) === side);
-}
-
-function listPlannedOnSide({ analysis }: CheckContext, side: Side): Clasp[] {
-  return planClasps(analysis).filter((clasp) => getSide(clasp.toothPositions[0]) === side);
-}
-
-function createAddClaspsFix(context: CheckContext, clasps: readonly Clasp[]): Fix {
-  return createEditFix(
-    `Add ${formatList(clasps.map((clasp) => formatClasp(context, clasp)))}`,
-    clasps.flatMap((clasp) => listClaspAssemblyEdits(context, clasp)),
-  );
 }
 
 function checkCrossArchRetention(context: CheckContext, side: Side): Finding | null {
@@ -59,17 +40,20 @@ function checkPosteriorRetention(context: CheckContext, side: Side): Finding | n
   };
 }
 
-/** Returns the face of the side's recorded undercuts, or null unless they all share one. */
-function findCommonFace(claspedTeeth: readonly ClaspedTooth[]): ToothFace | null {
-  const faces = claspedTeeth.flatMap(({ tooth }) =>
-    tooth.undercutLocation === 'none' ? [] : getUndercutFace(tooth.undercutLocation),
-  );
+/** Returns the face of the clasp tips on the surveyed teeth, or null unless they all share one. */
+function findCommonFace(
+  { analysis, seats }: CheckContext,
+  claspedTeeth: readonly ClaspedTooth[],
+): ToothFace | null {
+  const faces = claspedTeeth
+    .filter(({ tooth }) => tooth.undercutLocation !== 'none')
+    .map(({ clasp, position }) => getClaspLayout(analysis, seats, clasp, position).tipFace);
   return new Set(faces).size === 1 ? faces[0] : null;
 }
 
 function checkOpposedRetention(context: CheckContext): Finding | null {
   const sides = SIDES.map((side) => listClaspedOnSide(context, side));
-  const faces = sides.map(findCommonFace);
+  const faces = sides.map((claspedTeeth) => findCommonFace(context, claspedTeeth));
   if (!faces.includes('buccal') || !faces.includes('lingual')) return null;
   const [{ position }] = sides[faces.indexOf('lingual')];
   return {
@@ -91,7 +75,10 @@ function checkClaspCount({ analysis, clasps }: CheckContext): Finding | null {
     severity: 'tip',
     toothPosition: null,
     message: `This design has ${clasps.length} clasps where ${maxClaspCount} are enough. Each extra one covers enamel and holds plaque.`,
-    fix: 'Keep the clasps that lie furthest apart and remove the others.',
+    fix:
+      analysis.kennedyClass === 'I'
+        ? 'Keep the clasp beside each free end and remove the others.'
+        : 'Keep the clasps that lie furthest apart and remove the others.',
   };
 }
 

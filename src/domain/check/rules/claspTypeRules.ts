@@ -1,7 +1,7 @@
 import { getToothFrame } from '../../dentition/archCoordinates';
 import { getSide, getToothGroup, isAnterior, isIncisor, isMolar } from '../../dentition/teeth';
 import { getUndercutHalf } from '../../dentition/undercuts';
-import { CLASP_TABLE, isBarClasp, isCastClasp } from '../../framework/claspTable';
+import { CLASP_TABLE, isBarClasp, isCastClasp, isRigidClasp } from '../../framework/claspTable';
 import { getDistanceInFront } from '../../framework/fulcrumLine';
 import { hasRestSeat } from '../../framework/restSeats';
 import { listRemainingOnSide } from '../../kennedy/analyzeArch';
@@ -9,25 +9,13 @@ import type { CheckContext, ClaspedTooth } from '../checkContext';
 import type { Finding } from '../findings';
 import {
   createClaspEditorAction,
-  createEditFix,
-  createRemoveEdit,
+  createRemoveClaspFix,
   createReplaceClaspFix,
-  type Fix,
 } from '../fixActions';
 
 type ClaspFinding = Omit<Finding, 'toothPosition' | 'component'> | null;
 
-function createRemoveClaspFix({ formatTeeth }: CheckContext, { clasp }: ClaspedTooth): Fix {
-  return createEditFix(`Remove the clasp on ${formatTeeth(clasp.toothPositions)}`, [
-    createRemoveEdit(clasp),
-  ]);
-}
-
-function isLeveringAkers(
-  { seats }: CheckContext,
-  { clasp, position, tooth }: ClaspedTooth,
-): boolean {
-  if (clasp.detail !== 'akers') return false;
+function isLeveringAkers({ seats }: CheckContext, { position, tooth }: ClaspedTooth): boolean {
   const { undercutLocation } = tooth;
   return (
     hasRestSeat(seats, position, 'distal') ||
@@ -37,12 +25,12 @@ function isLeveringAkers(
 
 function checkRigidClasp(context: CheckContext, claspedTooth: ClaspedTooth): ClaspFinding {
   const { clasp, position, role } = claspedTooth;
-  if (role !== 'terminal') return null;
-  const isEncircling = clasp.detail === 'ring' || clasp.detail === 'embrasure';
-  if (!isEncircling && !isLeveringAkers(context, claspedTooth)) return null;
+  if (role !== 'terminal' || !isRigidClasp(clasp.detail)) return null;
+  const isAkers = clasp.detail === 'akers';
+  if (isAkers && !isLeveringAkers(context, claspedTooth)) return null;
   return {
     ruleId: 'extension-rigid-clasp',
-    severity: isEncircling ? 'warning' : 'error',
+    severity: isAkers ? 'error' : 'warning',
     message: `When the free-end saddle sinks, ${CLASP_TABLE[clasp.detail].phrase} cannot release, so it levers ${context.formatTooth(position)} with every bite.`,
     ...createReplaceClaspFix(context, claspedTooth),
   };

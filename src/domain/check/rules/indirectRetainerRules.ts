@@ -2,43 +2,58 @@ import { isIncisor } from '../../dentition/teeth';
 import {
   createComponent,
   filterComponents,
+  findClasp,
   type IndirectRetainer,
 } from '../../framework/components';
-import { getDistanceInFront, type FulcrumLine } from '../../framework/fulcrumLine';
+import type { DesignEdit } from '../../framework/edits';
+import type { FulcrumLine } from '../../framework/fulcrumLine';
 import {
   FULCRUM_LINE_TOLERANCE_MM,
+  getSeatDistance,
   MIN_INDIRECT_RETENTION_MM,
   selectIndirectRetainerTeeth,
 } from '../../framework/indirectRetention';
-import { getRestPoint, type RestSeat } from '../../framework/restSeats';
-import { hasDistalExtension } from '../../kennedy/analyzeArch';
+import { getAbutment, hasDistalExtension } from '../../kennedy/analyzeArch';
 import type { CheckContext } from '../checkContext';
 import type { Finding } from '../findings';
 import { createAddEdit, createEditFix, createRemoveEdit, type Fix } from '../fixActions';
-
-function getSeatDistance({ analysis }: CheckContext, line: FulcrumLine, seat: RestSeat): number {
-  return getDistanceInFront(
-    line,
-    getRestPoint(analysis.dentition.arch, seat.position, seat.surface),
-  );
-}
 
 function createRetainer(positions: readonly number[]): IndirectRetainer {
   return createComponent('indirectRetainer', positions, 'auxiliaryRest', 'auto');
 }
 
-function createRemoveFix(retainer: IndirectRetainer): Fix {
-  return createEditFix('Remove the indirect retainer', [createRemoveEdit(retainer)]);
+/** Where `retainer` is the only seat of an abutment or a clasped tooth, a plain rest replaces it. */
+function listRemovalEdits(
+  { analysis, components, seats }: CheckContext,
+  retainer: IndirectRetainer,
+): DesignEdit[] {
+  const rests = seats
+    .filter(({ component }) => component === retainer)
+    .filter(
+      ({ position }) =>
+        getAbutment(analysis, position).role !== 'auxiliary' || findClasp(components, position),
+    )
+    .map(({ position, surface }) => createComponent('rest', [position], surface, 'auto'));
+  return [createRemoveEdit(retainer), ...rests.map(createAddEdit)];
+}
+
+function createRemoveFix(context: CheckContext, retainer: IndirectRetainer): Fix {
+  return createEditFix('Remove the indirect retainer', listRemovalEdits(context, retainer));
 }
 
 function createMoveFix(
-  { formatTeeth }: CheckContext,
+  context: CheckContext,
   retainer: IndirectRetainer,
   selectedPositions: readonly number[],
 ): Fix {
-  if (selectedPositions.length === 0) return createRemoveFix(retainer);
-  return createEditFix(`Move the indirect retainer to ${formatTeeth(selectedPositions)}`, [
-    createRemoveEdit(retainer),
+  const occupiedPositions = filterComponents(context.components, 'indirectRetainer')
+    .filter((other) => other !== retainer)
+    .flatMap((other) => other.toothPositions);
+  if (selectedPositions.every((position) => occupiedPositions.includes(position))) {
+    return createRemoveFix(context, retainer);
+  }
+  return createEditFix(`Move the indirect retainer to ${context.formatTeeth(selectedPositions)}`, [
+    ...listRemovalEdits(context, retainer),
     createAddEdit(createRetainer(selectedPositions)),
   ]);
 }
@@ -54,7 +69,7 @@ function checkPresence(
     seats.some(
       (seat) =>
         selectedPositions.includes(seat.position) ||
-        getSeatDistance(context, fulcrumLine, seat) >= MIN_INDIRECT_RETENTION_MM,
+        getSeatDistance(analysis, fulcrumLine, seat) >= MIN_INDIRECT_RETENTION_MM,
     );
   if (isRetained) return null;
   if (selectedPositions.length === 0) {
@@ -85,7 +100,7 @@ function hasLeverage(context: CheckContext, line: FulcrumLine, position: number)
   return context.seats.some(
     (seat) =>
       seat.position === position &&
-      getSeatDistance(context, line, seat) > FULCRUM_LINE_TOLERANCE_MM,
+      getSeatDistance(context.analysis, line, seat) > FULCRUM_LINE_TOLERANCE_MM,
   );
 }
 
@@ -102,7 +117,7 @@ function checkPlacement(
       toothPosition: retainer.toothPositions[0],
       component: retainer,
       message: 'Class III has no free end, so the denture has no fulcrum line to rotate about.',
-      ...createRemoveFix(retainer),
+      ...createRemoveFix(context, retainer),
     };
   }
   if (fulcrumLine === null) return null;

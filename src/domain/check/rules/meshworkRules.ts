@@ -18,7 +18,7 @@ export function checkMeshwork(context: CheckContext): Finding[] {
       ruleId: 'meshwork-missing',
       severity: 'error',
       toothPosition: uncovered[0],
-      message: `Nothing holds the acrylic base and the replacement teeth at ${teeth}.`,
+      message: `Nothing holds the acrylic base and the replacement ${uncovered.length === 1 ? 'tooth' : 'teeth'} at ${teeth}.`,
       ...createEditFix(`Add meshwork over ${formatRange(span.saddlePositions)}`, [
         createAddEdit(planMeshwork(span)),
       ]),

@@ -2,7 +2,8 @@ import { formatList } from '../../dentition/notation';
 import { isMolar } from '../../dentition/teeth';
 import { formatUndercutDepth, UNDERCUT_LABELS, type UndercutZone } from '../../dentition/undercuts';
 import { listReachableZones, listRequiredRests } from '../../framework/claspLayout';
-import { CLASP_TABLE, isCastClasp } from '../../framework/claspTable';
+import { CLASP_TABLE, isCastClasp, isRigidClasp } from '../../framework/claspTable';
+import { planSupportRests } from '../../framework/restPlan';
 import { hasRestSeat } from '../../framework/restSeats';
 import type { CheckContext, ClaspedTooth } from '../checkContext';
 import type { Finding } from '../findings';
@@ -13,23 +14,30 @@ function formatZone(zone: UndercutZone): string {
 }
 
 function checkRequiredRest(context: CheckContext, claspedTooth: ClaspedTooth): Finding | null {
-  const { clasp, position } = claspedTooth;
+  const { clasp, position, role } = claspedTooth;
   const rest = listRequiredRests(context.analysis, clasp).find(
     ({ toothPositions }) => toothPositions[0] === position,
   );
   if (!rest || hasRestSeat(context.seats, position, rest.detail)) return null;
+  // A clasp that requires a distal rest on a terminal abutment is at fault itself.
+  if (role === 'terminal' && rest.detail === 'distal') return null;
+  const supportRests = role === 'auxiliary' ? [] : planSupportRests(context.analysis, position);
+  const misplacedSeat = context.seats.find(
+    (seat) =>
+      seat.position === position && supportRests.every(({ detail }) => detail !== seat.surface),
+  );
   return {
     ruleId: 'clasp-undercut-mismatch',
     severity: 'error',
     toothPosition: position,
-    component: context.seats.find((seat) => seat.position === position)?.component,
+    component: misplacedSeat?.component,
     message: `To use this undercut, ${CLASP_TABLE[clasp.detail].phrase} needs a ${rest.detail} rest, which ${context.formatTooth(position)} does not have.`,
     ...createAddRestsFix(context, [rest]),
   };
 }
 
 function checkUndercutLocation(context: CheckContext, claspedTooth: ClaspedTooth): Finding | null {
-  const { clasp, position, tooth } = claspedTooth;
+  const { clasp, position, role, tooth } = claspedTooth;
   if (tooth.undercutLocation === 'none') {
     return {
       ruleId: 'undercut-not-set',
@@ -44,12 +52,16 @@ function checkUndercutLocation(context: CheckContext, claspedTooth: ClaspedTooth
   if (reachableZones.includes(tooth.undercutLocation)) {
     return checkRequiredRest(context, claspedTooth);
   }
+  const rigidityNote =
+    role === 'terminal' && isRigidClasp(clasp.detail)
+      ? ' It is also too rigid for a free end.'
+      : '';
   return {
     ruleId: 'clasp-undercut-mismatch',
     severity: 'error',
     toothPosition: position,
     component: clasp,
-    message: `The undercut on ${context.formatTooth(position)} is ${formatZone(tooth.undercutLocation)}, but here ${CLASP_TABLE[clasp.detail].phrase} needs a ${formatList(reachableZones.map(formatZone), 'or')} one.`,
+    message: `The undercut on ${context.formatTooth(position)} is ${formatZone(tooth.undercutLocation)}, but here ${CLASP_TABLE[clasp.detail].phrase} needs a ${formatList(reachableZones.map(formatZone), 'or')} one.${rigidityNote}`,
     ...createReplaceClaspFix(context, claspedTooth),
   };
 }
@@ -64,7 +76,7 @@ function checkCastDepth(context: CheckContext, claspedTooth: ClaspedTooth): Find
     toothPosition: position,
     component: clasp,
     message: `A cast arm is stiff. Flexing out of ${formatUndercutDepth(tooth.undercutDepth)} strains ${context.formatTooth(position)} and can bend or break the arm.`,
-    fix: `Set the tip higher, in ${formatUndercutDepth(maxDepthMm)}, or use wrought wire where it reaches.`,
+    fix: `Set the tip nearer the survey line, in ${formatUndercutDepth(maxDepthMm)}, or use wrought wire where it reaches.`,
     action: createUndercutAction(context, position),
   };
 }

@@ -1,4 +1,4 @@
-import type { Finding } from '../../check/findings';
+import { isRequiredRestFinding, type Finding } from '../../check/findings';
 import { RULE_TABLE, type DesignTopic, type RuleId } from '../../check/ruleTable';
 import { suppressFindings } from '../../check/suppression';
 import { getSide } from '../../dentition/teeth';
@@ -15,11 +15,6 @@ export const MISSING_CLASP_RULE_IDS: readonly RuleId[] = [
 
 /** Their fix removes the clasp. */
 const MISPLACED_CLASP_RULE_IDS: readonly RuleId[] = ['incisor-clasp', 'clasp-anterior-to-fulcrum'];
-
-/** `clasp-undercut-mismatch` also reports a suitable clasp that lacks its required rest. */
-function isRequiredRestFinding({ ruleId, component }: Finding): boolean {
-  return ruleId === 'clasp-undercut-mismatch' && component?.type !== 'clasp';
-}
 
 export function getFindingTopic(finding: Finding): DesignTopic {
   return isRequiredRestFinding(finding) ? 'support' : RULE_TABLE[finding.ruleId].topic;
