@@ -232,3 +232,39 @@ describe('connectors', () => {
     expect(getLoweredMarks(design)).toEqual({ connectors: 'acceptable' });
   });
 });
+
+describe('a remark', () => {
+  it('acknowledges the auxiliary rest of a ring clasp', () => {
+    const design = buildDesign(
+      { ...CLASS_III_CASE, undercuts: { ...CLASS_III_CASE.undercuts, 17: 'MB' } },
+      buildAddEdit('rest', 'distal', 17),
+    );
+
+    expect(listStageRemarks(design, 'support')[0].reason).toContain(
+      'Many schools add this second rest',
+    );
+  });
+
+  it('does not recommend a cast clasp in front of the fulcrum line in Class I', () => {
+    const design = buildDesign(
+      { ...CLASS_I_CASE, undercuts: { ...CLASS_I_CASE.undercuts, 33: ['DB', 0.5] } },
+      buildRemoveEdit('clasp', 'rpi', 35),
+      buildAddEdit('clasp', 'combination', 33),
+    );
+
+    expect(listStageRemarks(design, 'retention').map(({ title }) => title)).toEqual([
+      'A better tooth to clasp',
+    ]);
+  });
+
+  it('does not overstate the leverage of a retainer near the fulcrum line', () => {
+    const design = buildDesign({
+      missing: [35, 36, 37, 45, 46, 47],
+      undercuts: { 34: 'MB', 44: 'MB' },
+    });
+
+    expect(listStageRemarks(design, 'indirectRetention')[0].title).toBe(
+      'The best leverage available',
+    );
+  });
+});

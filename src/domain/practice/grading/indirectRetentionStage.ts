@@ -2,12 +2,12 @@ import { uniq } from 'es-toolkit/array';
 
 import { isIncisor, isMolar, sortPositions } from '../../dentition/teeth';
 import { filterComponents } from '../../framework/components';
-import { getDistanceInFront } from '../../framework/fulcrumLine';
 import {
   FULCRUM_LINE_TOLERANCE_MM,
+  getSeatDistance,
   selectIndirectRetainerTeeth,
 } from '../../framework/indirectRetention';
-import { getRestPoint, hasRestSeat, type RestSeat } from '../../framework/restSeats';
+import { hasRestSeat, type RestSeat } from '../../framework/restSeats';
 import { hasDistalExtension } from '../../kennedy/analyzeArch';
 import { hasMostRests, isUnfinished } from './completeness';
 import { getFindingTopic, listFindingRemarks, MISSING_CLASP_RULE_IDS } from './findingRemarks';
@@ -42,8 +42,9 @@ const NO_ELIGIBLE_TOOTH_REMARK: Remark = {
 };
 
 function isInFrontOfFulcrum({ analysis, fulcrumLine }: GradingContext, seat: RestSeat): boolean {
-  const point = getRestPoint(analysis.dentition.arch, seat.position, seat.surface);
-  return fulcrumLine !== null && getDistanceInFront(fulcrumLine, point) > FULCRUM_LINE_TOLERANCE_MM;
+  return (
+    fulcrumLine !== null && getSeatDistance(analysis, fulcrumLine, seat) > FULCRUM_LINE_TOLERANCE_MM
+  );
 }
 
 /** Returns the teeth whose seat serves indirect retention alone, whichever tool placed it. */
@@ -113,7 +114,7 @@ function createLeverageRemark(context: GradingContext): Remark {
   }
   return {
     mark: 'best',
-    title: 'Well in front of the fulcrum line',
+    title: 'The best leverage available',
     reason: `Resting on ${formatTeeth(selected)} stops the denture rotating when sticky food lifts a free end.`,
     toothPositions: selected,
   };

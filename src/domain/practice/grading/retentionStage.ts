@@ -73,6 +73,9 @@ function hasClaspFinding(findings: readonly Finding[], { toothPositions }: Clasp
 function findAlternativeRemark(context: GradingContext, clasp: Clasp): Remark | null {
   const { analysis, design, clasps, findings, modelFindings, notation } = context;
   if (hasClaspFinding(findings, clasp)) return null;
+  // In Class I the table's cast clasp is a mistake on any tooth but a terminal abutment.
+  if (analysis.kennedyClass === 'I' && !findClasp(context.modelComponents, clasp.toothPositions[0]))
+    return null;
   if (assessComponent(design, clasp, notation).suitability === 'best') return null;
   // A bar that avoids the generated clasp's tip, such as a visible arm on a canine, is no worse.
   if (isBarClasp(clasp.detail) && hasClaspFinding(modelFindings, clasp)) return null;

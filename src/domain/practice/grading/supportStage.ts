@@ -23,14 +23,21 @@ function isCalledFor(
   return [...modelComponents, ...claspRests].some((planned) => isSameComponent(planned, rest));
 }
 
-function createOptionalRestRemark({ analysis, notation }: GradingContext, rest: Rest): Remark {
-  const isTerminal = getAbutment(analysis, rest.toothPositions[0]).role === 'terminal';
+function describeOptionalRest({ analysis, components }: GradingContext, rest: Rest): string {
+  const [position] = rest.toothPositions;
+  if (getAbutment(analysis, position).role === 'terminal') {
+    return 'This clasp is flexible enough for a distal rest, but a mesial rest alone tips a free-end abutment less.';
+  }
+  return findClasp(components, position)?.detail === 'ring'
+    ? 'Many schools add this second rest to steady a ring clasp. The model answer does without it, to spare enamel.'
+    : 'No saddle or clasp needs this rest, and its seat costs sound enamel.';
+}
+
+function createOptionalRestRemark(context: GradingContext, rest: Rest): Remark {
   return {
     mark: 'acceptable',
-    title: formatComponentTitle(analysis.dentition.arch, rest, notation),
-    reason: isTerminal
-      ? 'This clasp is flexible enough for a distal rest, but a mesial rest alone tips a free-end abutment less.'
-      : 'No saddle or clasp needs this rest, and its seat costs sound enamel.',
+    title: formatComponentTitle(context.analysis.dentition.arch, rest, context.notation),
+    reason: describeOptionalRest(context, rest),
     toothPositions: rest.toothPositions,
   };
 }
