@@ -99,7 +99,8 @@ const GroupElements = memo(function GroupElements({
 }: PaintProps & { readonly shapes: ShapeGroup }): ReactElement[] {
   return shapes.map((shape, index) =>
     'path' in shape ? (
-      <PathElement key={index} {...shape} {...paintProps} />
+      // On iOS, react-native-svg keeps a removed strokeDasharray, so the key forces a remount.
+      <PathElement key={`${index}:${shape.strokeDasharray}`} {...shape} {...paintProps} />
     ) : (
       <TextElement key={index} {...shape} {...paintProps} />
     ),
