@@ -22,14 +22,22 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const { lineHeight, ...fontStyle } = typography[variant];
   const maxFontScale = Math.min(
     use(MaxFontScaleContext),
-    MAX_FONT_SIZE_POINTS / typography[variant].fontSize,
+    MAX_FONT_SIZE_POINTS / fontStyle.fontSize,
   );
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        fontStyle,
+        // iOS does not scale lineHeight to fit. If rounding leaves the frame shorter than the line,
+        // no font size fits and the text shrinks to 4 points.
+        !textProps.adjustsFontSizeToFit && { lineHeight },
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
       {...textProps}
     />
   );
