@@ -38,6 +38,8 @@ export function ConfirmDialog({
 
   return (
     <View
+      // A flattened view has no native counterpart to receive VoiceOver's escape gesture.
+      collapsable={false}
       onAccessibilityEscape={handleCancel}
       style={[
         StyleSheet.absoluteFill,
