@@ -1,5 +1,5 @@
 export { Chart, type ChartProps } from './Chart';
-export { InteractiveChart, type InteractiveChartProps } from './InteractiveChart';
+export { InteractiveChart } from './InteractiveChart';
 export * from './scene';
 export { SceneSvg } from './SceneSvg';
 export type { ToothDescription } from './ToothAccessibilityView';

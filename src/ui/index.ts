@@ -1,5 +1,6 @@
 export * from './tokens';
 export { createThemedStyles, useTheme } from './theme';
+export { formatCount } from './formatCount';
 
 export { Badge } from './Badge';
 export { Banner } from './Banner';
@@ -11,6 +12,7 @@ export { IconButton } from './IconButton';
 export { ListGroup, ListRow, SectionHeader } from './List';
 export { LoadingState } from './LoadingState';
 export { MessageState } from './MessageState';
+export { NoteCard } from './NoteCard';
 export { OptionButton } from './OptionButton';
 export { Screen } from './Screen';
 export { LargeTitleHeader, ScreenHeader } from './ScreenHeader';

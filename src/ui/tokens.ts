@@ -47,7 +47,6 @@ export const lightPalette = {
   rest: '#3F5872',
   wroughtWire: '#DDA42C',
   fulcrumLine: '#C2610A',
-  undercut: '#7C4DDB',
   undercutContainer: '#EFE8FC',
   onUndercutContainer: '#6236BD',
 };
@@ -100,7 +99,6 @@ export const darkPalette: Palette = {
   rest: '#3F5872',
   wroughtWire: '#F0C95C',
   fulcrumLine: '#FFB454',
-  undercut: '#B79BFF',
   undercutContainer: '#2B2447',
   onUndercutContainer: '#C7B2FF',
 };
@@ -154,3 +152,6 @@ export const MAX_CONTENT_WIDTH_POINTS = 640;
 
 /** Headers, tab bars and toolbars do not scroll, so larger text would displace the content. */
 export const MAX_FIXED_BAR_FONT_SCALE = 1.4;
+
+/** The longest interval between the two taps of a double tap. */
+export const DOUBLE_TAP_TIMEOUT_MS = 300;

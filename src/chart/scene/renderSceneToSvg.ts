@@ -12,10 +12,16 @@ import {
   type TextShape,
 } from './shapes';
 
-export interface SvgOptions {
+interface SvgOptions {
   readonly palette: Palette;
   /** Starts every definition ID. It must differ between the charts of one document. */
   readonly idPrefix: string;
+  /** Defaults to the view box of the scene. */
+  readonly viewBox?: Box;
+  /** Further attributes of the `<svg>` element, as markup. */
+  readonly attributes?: string;
+  /** Markup to draw over the scene, in chart millimetres. */
+  readonly overlay?: string;
 }
 
 /** expo-print does not wait for web fonts. */
@@ -66,8 +72,7 @@ function renderText(shape: TextShape, { palette }: SvgOptions): string {
   );
 }
 
-/** Renders definitions and shapes in chart millimetres, for use inside another `<svg>` element. */
-export function renderSceneContent(scene: Scene, options: SvgOptions): string {
+function renderSceneContent(scene: Scene, options: SvgOptions): string {
   let elements = '';
   for (const group of listShapeGroups(scene)) {
     for (const shape of group) {
@@ -80,11 +85,10 @@ export function renderSceneContent(scene: Scene, options: SvgOptions): string {
   );
 }
 
-export function renderSceneToSvg(
-  scene: Scene,
-  options: SvgOptions & { readonly viewBox?: Box },
-): string {
-  const viewBox = formatViewBox(options.viewBox ?? scene.viewBox);
-  const content = renderSceneContent(scene, options);
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${content}</svg>`;
+export function renderSceneToSvg(scene: Scene, options: SvgOptions): string {
+  const { viewBox = scene.viewBox, attributes = '', overlay = '' } = options;
+  return (
+    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${formatViewBox(viewBox)}" ${attributes}>` +
+    `${renderSceneContent(scene, options)}${overlay}</svg>`
+  );
 }

@@ -1,5 +1,5 @@
 export { getCaseErrorMessage } from './caseErrors';
-export { openDesigner } from './caseNavigation';
+export { CASES_PATH, OPEN_CASES_ACTION, openDesigner, openExport } from './caseNavigation';
 export { CaseDraftBoundary } from './drafts/CaseDraftBoundary';
 export { CaseDraftProvider, useCaseActions } from './drafts/CaseDraftProvider';
 export type { SaveStatus } from './drafts/CaseDraftStore';

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import {
   type PressHandler,
   type Tone,
 } from '../../ui';
+import { openExport } from '../cases';
 import { formatCheckSummary } from './check/checkSummary';
 import { useEditorMetrics } from './editor/useEditorMetrics';
 
@@ -55,10 +55,6 @@ export const DesignerActions = memo(function DesignerActions({
   const buttonStyle = [styles.button, density !== 'regular' && styles.shortButton];
   const badgeLabel = findingCount === 0 ? '✓' : String(findingCount);
 
-  function openExport(): void {
-    router.navigate(`/case/${caseId}/export`);
-  }
-
   return (
     <View style={[styles.row, isNarrow && styles.narrowRow]}>
       <Button
@@ -77,12 +73,12 @@ export const DesignerActions = memo(function DesignerActions({
         style={[buttonStyle, { flexBasis: CHECK_BUTTON_WIDTH_POINTS * textScale }]}
       />
       {isNarrow ? (
-        <IconButton icon={Share} label="Export" outlined onPress={openExport} />
+        <IconButton icon={Share} label="Export" outlined onPress={() => openExport(caseId)} />
       ) : (
         <Button
           label="Export"
           variant="secondary"
-          onPress={openExport}
+          onPress={() => openExport(caseId)}
           style={[buttonStyle, styles.paddedButton]}
         />
       )}

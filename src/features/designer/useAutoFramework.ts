@@ -3,10 +3,10 @@ import type { Editor } from './editor/useEditor';
 
 /** Returns the handler of the Auto framework button. */
 export function useAutoFramework(editor: Editor): () => Promise<void> {
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
 
   function confirmReplacement(): Promise<boolean> {
-    return confirm({
+    return requestConfirmation({
       title: 'Replace your edits?',
       message:
         'Auto framework redraws every component, including those you placed, changed or deleted. You can undo this.',

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { DentalCase } from '../../domain';
 import { useServices } from '../../services';
-import { Screen, ScreenHeader, Text } from '../../ui';
+import { formatCount, Screen, ScreenHeader, Text } from '../../ui';
 import { CaseDraftBoundary } from '../cases';
 import { useNotation } from '../settings';
 import { buildExportDocument } from './document/buildExportDocument';
@@ -36,7 +36,7 @@ function CaseExport({ dentalCase }: { readonly dentalCase: DentalCase }): ReactE
     >
       <HtmlPreview html={html} title="PDF preview" />
       <Text variant="caption" color="textSecondary" align="center">
-        {`${pageCount} ${pageCount === 1 ? 'page' : 'pages'} · A4 · Pinch to zoom`}
+        {`${formatCount(pageCount, 'page')} · A4 · Pinch to zoom`}
       </Text>
     </Screen>
   );

@@ -1,10 +1,5 @@
-import type { ToothHighlight } from '../../chart';
+import { createHighlights, type ToothHighlight } from '../../chart';
 import { assignSpanRoles, findEdentulousSpans, type PracticeItem } from '../../domain';
-import type { Tone } from '../../ui';
-
-export function createHighlights(positions: readonly number[], tone: Tone): ToothHighlight[] {
-  return positions.map((position) => ({ position, tone }));
-}
 
 /** Marks the teeth that explain the right answer: the flaw, the abutment or the deciding spans. */
 export function listAnswerHighlights(item: PracticeItem): ToothHighlight[] {

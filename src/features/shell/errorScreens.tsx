@@ -1,19 +1,11 @@
-import { router, usePathname, type ErrorBoundaryProps } from 'expo-router';
+import { usePathname, type ErrorBoundaryProps } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import DatabaseX from 'lucide-react-native/icons/database-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import { MessageState, Screen, type Action, type PressHandler } from '../../ui';
-
-const CASES_PATH = '/';
-const OPEN_CASES_ACTION: Action = { label: 'Go to Cases', onPress: openCasesTab };
-
-function openCasesTab(): void {
-  // dismissTo does not switch tabs when the stack has nothing to dismiss.
-  if (router.canDismiss()) router.dismissTo(CASES_PATH);
-  else router.navigate(CASES_PATH);
-}
+import { MessageState, Screen, type PressHandler } from '../../ui';
+import { CASES_PATH, OPEN_CASES_ACTION } from '../cases';
 
 export function DatabaseErrorScreen({ onRetry }: { onRetry: PressHandler }): ReactElement {
   return (

@@ -17,7 +17,7 @@ export interface ToothHighlight {
   readonly tone: Tone;
 }
 
-/** A place that accepts the current tool: the whole tooth, or one of its surfaces. */
+/** A tooth that accepts the current tool. Without `surface`, the whole crown is the target. */
 export interface ChartTarget {
   readonly position: number;
   readonly surface?: RestSurface | 'lingual';
@@ -26,6 +26,10 @@ export interface ChartTarget {
 const HIGHLIGHT_OUTSET_MM = 1.7;
 const SURFACE_TARGET_RADIUS_MM = 1.3;
 const SELECTION_LAYERS: readonly PartLayer[] = ['casting', 'wire', 'rest'];
+
+export function createHighlights(positions: readonly number[], tone: Tone): ToothHighlight[] {
+  return positions.map((position) => ({ position, tone }));
+}
 
 export const drawHighlight = memoizeByArguments(
   (arch: Arch, position: number, tone: Tone): PathShape => ({

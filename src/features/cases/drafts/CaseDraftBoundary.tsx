@@ -4,12 +4,10 @@ import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-poi
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import type { ReactElement } from 'react';
 
-import { LoadingState, MessageState, Screen, ScreenHeader, type Action } from '../../../ui';
-import { returnToCases } from '../caseNavigation';
+import { LoadingState, MessageState, Screen, ScreenHeader } from '../../../ui';
+import { OPEN_CASES_ACTION, openCasesTab } from '../caseNavigation';
 import { useConfirmedDeletion } from '../useConfirmedDeletion';
 import { useCaseDraft, type CaseDraft, type UnavailableCaseDraft } from './useCaseDraft';
-
-const RETURN_ACTION: Action = { label: 'Go to Cases', onPress: returnToCases };
 
 interface CaseDraftBoundaryProps {
   readonly caseId: string;
@@ -45,7 +43,7 @@ function UnavailableCaseState({ caseId, draft }: UnavailableCaseStateProps): Rea
           icon={FileQuestionMark}
           title="Case not found"
           message="This case is not on this device. It may have been deleted."
-          action={RETURN_ACTION}
+          action={OPEN_CASES_ACTION}
         />
       );
     case 'caseUnreadable':
@@ -55,10 +53,10 @@ function UnavailableCaseState({ caseId, draft }: UnavailableCaseStateProps): Rea
           tone="warning"
           title="This case cannot be read"
           message="Its saved data is damaged. It stays on this device until you delete it, and your other cases are not affected."
-          action={RETURN_ACTION}
+          action={OPEN_CASES_ACTION}
           secondaryAction={{
             label: 'Delete this case',
-            onPress: () => confirmDeletion({ id: caseId, name: '', onDeleted: returnToCases }),
+            onPress: () => confirmDeletion({ id: caseId, name: '', onDeleted: openCasesTab }),
           }}
         />
       );
@@ -70,7 +68,7 @@ function UnavailableCaseState({ caseId, draft }: UnavailableCaseStateProps): Rea
           title="This case could not be opened"
           message="Nothing has been deleted. Check that your device has free storage, then retry."
           action={{ label: 'Retry', onPress: draft.retryLoad }}
-          secondaryAction={RETURN_ACTION}
+          secondaryAction={OPEN_CASES_ACTION}
         />
       );
   }

@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { Chart } from '../../../chart';
 import { createDentition, updateTeeth } from '../../../domain';
+import { useStoredQuery } from '../../../services';
+import { observeCaseSummaries } from '../../../storage';
 import {
   Button,
   LargeTitleHeader,
@@ -16,14 +18,13 @@ import {
 import { SaveFailureBanner } from '../drafts/SaveFailureBanner';
 import { NewCaseSheet } from '../forms/NewCaseSheet';
 import { SearchableCaseList } from './SearchableCaseList';
-import { useCaseSummaries } from './useCaseSummaries';
 
 const EXAMPLE_DENTITION = updateTeeth(createDentition('mandibular'), [1, 2, 3, 13, 14, 16], {
   missing: true,
 });
 
 export function CasesScreen(): ReactElement {
-  const { result, retryRead } = useCaseSummaries();
+  const { result, retryRead } = useStoredQuery(observeCaseSummaries);
   const [isCreating, setIsCreating] = useState(false);
   const summaries = result?.unwrapOr([]) ?? [];
   const hasCases = summaries.length > 0;
@@ -45,7 +46,7 @@ export function CasesScreen(): ReactElement {
       overlay={<NewCaseSheet visible={isCreating} onClose={() => setIsCreating(false)} />}
     >
       <SaveFailureBanner />
-      {result === null && <LoadingState label="Loading cases" />}
+      {result === undefined && <LoadingState label="Loading cases" />}
       {result?.isErr() && (
         <MessageState
           icon={DatabaseX}

@@ -3,13 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatToothNumber, type Finding, type FixAction } from '../../../domain';
 import { useServices } from '../../../services';
-import { spacing, Text } from '../../../ui';
+import { DOUBLE_TAP_TIMEOUT_MS, spacing, Text } from '../../../ui';
 import { createComponentSheet } from '../editor/sheetState';
 import type { Editor } from '../editor/useEditor';
 import { groupFindings } from './checkSummary';
 import { FindingCard } from './FindingCard';
-
-const DOUBLE_TAP_INTERVAL_MS = 300;
 
 interface FindingListProps {
   editor: Editor;
@@ -33,7 +31,7 @@ export function FindingList({ editor, findings }: FindingListProps): ReactElemen
   function runFixAction(action: FixAction): void {
     // A fix removes its card, so the second tap of a double tap lands on the next finding's button.
     const timeMs = clock.getMonotonicTimeMs();
-    if (timeMs - lastFixTimeMsRef.current < DOUBLE_TAP_INTERVAL_MS) return;
+    if (timeMs - lastFixTimeMsRef.current < DOUBLE_TAP_TIMEOUT_MS) return;
     lastFixTimeMsRef.current = timeMs;
 
     switch (action.type) {

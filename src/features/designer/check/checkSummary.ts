@@ -1,5 +1,5 @@
 import { SEVERITIES, type Finding, type Severity } from '../../../domain';
-import { formatCount } from '../formatCount';
+import { formatCount } from '../../../ui';
 
 interface FindingGroup {
   readonly severity: Severity;

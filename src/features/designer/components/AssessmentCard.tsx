@@ -29,7 +29,7 @@ interface AssessmentCardProps {
   alternatives: readonly Assessment[];
 }
 
-/** Example: "Best choice: RPI. Acceptable: RPA or I-bar." Empty without a suitable alternative. */
+/** Example: "Best choice: RPI. Also acceptable: RPA and I-bar." Empty when there is none. */
 function formatAlternatives({ assessment, alternatives }: AssessmentCardProps): string {
   const others = alternatives.filter(
     ({ component }) => component.detail !== assessment.component.detail,
@@ -52,7 +52,7 @@ export function AssessmentCard(props: AssessmentCardProps): ReactElement {
       tone={tone}
       icon={TONE_ICONS[tone]}
       title={`${getComponentLabel(component)} · ${SUITABILITY_LABELS[suitability]}`}
-      reason={reason}
+      text={reason}
     >
       {alternativesText !== '' && <Text variant="calloutStrong">{alternativesText}</Text>}
     </ReasonCard>

@@ -1,3 +1,4 @@
+import type { ChartHit, ChartTarget } from '../../../chart';
 import {
   createComponent,
   createManualClasp,
@@ -17,8 +18,6 @@ import {
   type Component,
   type ComponentType,
   type Notation,
-  type ToothFace,
-  type ToothHalf,
 } from '../../../domain';
 
 export type Tool = 'teeth' | ComponentType;
@@ -39,18 +38,7 @@ export interface ComponentTool {
   readonly claspType: ClaspType;
 }
 
-export interface ToothArea {
-  readonly position: number;
-  readonly half: ToothHalf;
-  /** The nearest of the crown's four sides. */
-  readonly surface: ToothHalf | ToothFace;
-}
-
-interface ToolTarget {
-  readonly position: number;
-  /** Absent when the whole tooth is the target. */
-  readonly surface?: ToothHalf | 'cingulum' | 'lingual';
-}
+export type ToothArea = Pick<ChartHit, 'position' | 'half' | 'surface'>;
 
 /** Creates the component that `tool` places on `area`. The placement may still be refused. */
 export function createToolComponent(
@@ -114,7 +102,7 @@ export function listToothAreas(type: ComponentType, position: number): ToothArea
   }
 }
 
-function createToolTarget({ type, detail }: Component, position: number): ToolTarget {
+function createToolTarget({ type, detail }: Component, position: number): ChartTarget {
   const isOnSurface = (type === 'rest' || type === 'minorConnector') && detail !== 'embrasure';
   return isOnSurface ? { position, surface: detail } : { position };
 }
@@ -125,7 +113,7 @@ export function listToolTargets(
   components: readonly Component[],
   tool: ComponentTool,
   notation: Notation,
-): ToolTarget[] {
+): ChartTarget[] {
   if (tool.type === 'majorConnector') return [];
   const areas = TOOTH_POSITIONS.flatMap((position) => listToothAreas(tool.type, position));
   return areas.flatMap((area) => {

@@ -2,10 +2,9 @@ import { isEqual } from 'es-toolkit/predicate';
 import { memo, type ReactElement } from 'react';
 
 import type { MolarOption } from '../../../domain';
-import { Text, ToggleChip } from '../../../ui';
+import { formatCount, Text, ToggleChip } from '../../../ui';
 import { ScrollRow } from '../editor/ScrollRow';
 import type { Editor } from '../editor/useEditor';
-import { formatCount } from '../formatCount';
 import { createMolarToggleEdit } from './molarOptionEdit';
 
 interface MolarOptionsRowProps {

@@ -29,11 +29,11 @@ export function CaseOptions({
   onListComponents,
   onClose,
 }: CaseOptionsProps): ReactElement {
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { dentition, components } = editor.design;
 
   async function clearFramework(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: 'Clear the framework?',
       message: 'Every component is removed. The teeth and undercuts stay, and you can undo this.',
       confirmLabel: 'Clear',

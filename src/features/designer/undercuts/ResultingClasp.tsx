@@ -28,7 +28,7 @@ export function ResultingClasp({ editor, position }: ResultingClaspProps): React
         tone="undercut"
         icon={Ruler}
         title="No undercut recorded"
-        reason="Choose where the undercut lies, then its depth, to see which clasp reaches it. Tap any other tooth on the chart to survey it."
+        text="Choose where the undercut lies, then its depth, to see which clasp reaches it. Tap any other tooth on the chart to survey it."
       />
     );
   }
@@ -49,7 +49,7 @@ export function ResultingClasp({ editor, position }: ResultingClaspProps): React
       tone="primary"
       icon={TOOL_ICONS.clasp}
       title={`If you clasp this tooth: ${CLASP_TABLE[claspType].label}`}
-      reason={reason}
+      text={reason}
     />
   );
 }

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import {
   Card,
+  NoteCard,
   SectionHeader,
   SegmentedChoice,
   spacing,
@@ -19,7 +20,7 @@ import { useNotation } from '../../settings';
 import { FULCRUM_NOTES } from '../content/notes';
 import { NumberedChart } from '../parts/Drawing';
 import { Figure } from '../parts/Figure';
-import { Introduction, NoteCard, NoteList } from '../parts/Notes';
+import { Introduction, NoteList } from '../parts/Notes';
 import { buildFulcrumExample, describeFulcrumExample } from './fulcrumExample';
 import { getMechanics, PULL_LABELS, type PullOutcome } from './fulcrumMechanics';
 import { FulcrumSideView } from './FulcrumSideView';

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { createHighlights } from '../../../chart';
 import { filterComponents, formatToothList, type KennedyClass } from '../../../domain';
 import { Badge } from '../../../ui';
 import { useNotation } from '../../settings';
@@ -30,7 +31,7 @@ export function ClaspPlacementPage(): ReactElement {
         <NumberedChart
           dentition={dentition}
           components={components}
-          highlights={claspedPositions.map((position) => ({ position, tone: 'primary' }))}
+          highlights={createHighlights(claspedPositions, 'primary')}
           label={`Class ${kennedyClass} framework`}
           showFulcrumLine
         />

@@ -11,7 +11,7 @@ import {
   UNDERCUT_LABELS,
   type ToothState,
 } from '../../../domain';
-import { Badge, Card, spacing, Text } from '../../../ui';
+import { Badge, Card, NoteCard, spacing, Text } from '../../../ui';
 import { useNotation } from '../../settings';
 import type { Fact } from '../content/claspFacts';
 import type { ComponentPage } from '../content/guidePages';
@@ -19,7 +19,7 @@ import { buildExample } from '../examples/buildExample';
 import { getShownComponent } from '../examples/shownComponents';
 import { CLOSE_UP_ASPECT_RATIO, DrawingFrame, ExampleChart, NumberedChart } from '../parts/Drawing';
 import { BadgeRow, ConditionBadges, Figure } from '../parts/Figure';
-import { Introduction, NoteCard } from '../parts/Notes';
+import { Introduction } from '../parts/Notes';
 
 function UndercutBadge({ tooth }: { tooth: ToothState }): ReactElement {
   const label = `${UNDERCUT_LABELS[tooth.undercutLocation]} · ${formatUndercutDepth(tooth.undercutDepth)}`;

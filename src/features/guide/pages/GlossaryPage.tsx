@@ -1,9 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 
-import { SearchField } from '../../../ui';
+import { NoteCard, SearchField } from '../../../ui';
 import { searchGlossary } from '../content/glossary';
-import { NoteCard, NoteList } from '../parts/Notes';
+import { NoteList } from '../parts/Notes';
 
 export function GlossaryPage(): ReactElement {
   const [query, setQuery] = useState('');

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 
+import { createHighlights } from '../../../chart';
 import {
   explainClassification,
   getKennedyLabel,
@@ -29,16 +30,13 @@ interface ClassFigureProps extends Note {
 function ClassFigure({ definition, title, text }: ClassFigureProps): ReactElement {
   const notation = useNotation();
   const { dentition } = buildExample(definition);
-  const highlights = definition.highlighted?.map((fdiNumber) => ({
-    position: convertFdiToPosition(fdiNumber),
-    tone: 'primary' as const,
-  }));
+  const highlightedPositions = (definition.highlighted ?? []).map(convertFdiToPosition);
   return (
     <Figure>
       <Caption title={title} text={text} />
       <NumberedChart
         dentition={dentition}
-        highlights={highlights}
+        highlights={createHighlights(highlightedPositions, 'primary')}
         label={explainClassification(dentition, notation)}
       />
       <Badge label={getKennedyLabel(dentition)} tone="primary" />

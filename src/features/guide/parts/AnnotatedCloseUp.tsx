@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import {
   buildScene,
+  drawCenteredText,
   formatCircle,
   getCloseUpViewBox,
   listComponentAnchors,
@@ -18,8 +19,6 @@ import { CLOSE_UP_ASPECT_RATIO, DrawingFrame, ExampleChart } from './Drawing';
 
 const MARKER_RADIUS_MM = 1.25;
 const MARKER_FONT_SIZE_MM = 1.6;
-/** react-native-svg has no `dominantBaseline`, so the text is offset by 0.35 em. */
-const MARKER_BASELINE_OFFSET_MM = 0.35 * MARKER_FONT_SIZE_MM;
 
 function drawMarker({ point }: ComponentAnchor, index: number): Shape[] {
   return [
@@ -29,14 +28,11 @@ function drawMarker({ point }: ComponentAnchor, index: number): Shape[] {
       stroke: 'onPrimary',
       strokeWidth: 0.18,
     },
-    {
-      text: String(index + 1),
-      x: point.x,
-      y: point.y + MARKER_BASELINE_OFFSET_MM,
+    drawCenteredText(String(index + 1), point, {
       fontSize: MARKER_FONT_SIZE_MM,
       fontWeight: 'semibold',
       fill: 'onPrimary',
-    },
+    }),
   ];
 }
 

@@ -1,18 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import {
-  Card,
-  Icon,
-  ListGroup,
-  ListRow,
-  SectionHeader,
-  spacing,
-  Text,
-  toneColors,
-  type IconComponent,
-  type Tone,
-} from '../../../ui';
+import { ListGroup, ListRow, SectionHeader, spacing, Text } from '../../../ui';
 import type { Note } from '../content/notes';
 
 /** The opening paragraph of a page. */
@@ -38,29 +27,6 @@ export function NoteList({ title, notes }: NoteListProps): ReactElement {
   );
 }
 
-interface NoteCardProps extends Note {
-  readonly tone: Tone;
-  readonly icon: IconComponent;
-}
-
-export function NoteCard({ title, text, tone, icon }: NoteCardProps): ReactElement {
-  const { foreground } = toneColors[tone];
-  return (
-    <Card tone={tone} style={styles.card}>
-      <View style={styles.heading}>
-        <Icon icon={icon} color={foreground} />
-        <Text role="heading" variant="bodyStrong" color={foreground} style={styles.title}>
-          {title}
-        </Text>
-      </View>
-      <Text variant="callout">{text}</Text>
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   introduction: { marginBottom: spacing.xs, paddingHorizontal: spacing.xs },
-  card: { gap: spacing.xs },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import {
   formatOpenSpline,
   formatOutline,
   formatPolyline,
+  interpolateNumber,
   mergePaths,
   type Box,
   type Shape,
@@ -83,7 +84,7 @@ export function formatArm(
     evaluateBezier(controlPoints, fraction),
   );
   return formatOutline(
-    createRibbon(centerline, (fraction) => startWidth + (endWidth - startWidth) * fraction),
+    createRibbon(centerline, (fraction) => interpolateNumber(startWidth, endWidth, fraction)),
   );
 }
 

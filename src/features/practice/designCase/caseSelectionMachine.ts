@@ -1,7 +1,7 @@
 import { assign, setup } from 'xstate';
 
 import type { KennedyClass } from '../../../domain';
-import { DOUBLE_TAP_LOCK_MS, INPUT_LOCKED_TAG } from '../round/inputLock';
+import { DOUBLE_TAP_LOCK_STATE } from '../round/inputLock';
 
 interface CaseSelectionContext {
   /** Null requests a case of any class. */
@@ -23,7 +23,7 @@ export const caseSelectionMachine = setup({
     selecting: {
       initial: 'locked',
       states: {
-        locked: { tags: INPUT_LOCKED_TAG, after: { [DOUBLE_TAP_LOCK_MS]: 'ready' } },
+        locked: DOUBLE_TAP_LOCK_STATE,
         ready: {},
       },
       on: {

@@ -12,7 +12,7 @@ import {
   type TopicResult,
 } from '../../../domain';
 import { createHistory, pushHistory, redoHistory, undoHistory, type History } from '../../cases';
-import { DOUBLE_TAP_LOCK_MS, INPUT_LOCKED_TAG } from '../round/inputLock';
+import { DOUBLE_TAP_LOCK_STATE } from '../round/inputLock';
 
 interface DesignCaseInput {
   readonly random: RandomSource;
@@ -80,7 +80,7 @@ export const designCaseMachine = setup({
       on: { LOCK_INPUT: '.locked' },
       states: {
         ready: {},
-        locked: { tags: INPUT_LOCKED_TAG, after: { [DOUBLE_TAP_LOCK_MS]: 'ready' } },
+        locked: DOUBLE_TAP_LOCK_STATE,
       },
     },
     step: {

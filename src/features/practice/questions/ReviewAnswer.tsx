@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { createHighlights } from '../../../chart';
 import { RULE_TABLE, type Answered, type ReviewItem } from '../../../domain';
 import { Screen, SegmentedChoice, spacing } from '../../../ui';
-import { createHighlights } from '../itemHighlights';
 import { DesignCard } from './DesignCard';
 import type { AnswerProps } from './questionProps';
 

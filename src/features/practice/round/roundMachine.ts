@@ -1,7 +1,7 @@
 import { assign, setup } from 'xstate';
 
 import type { AnsweredItem, PracticeItem } from '../../../domain';
-import { DOUBLE_TAP_LOCK_MS, INPUT_LOCKED_TAG } from './inputLock';
+import { DOUBLE_TAP_LOCK_STATE } from './inputLock';
 
 interface RoundInput {
   readonly generateItems: () => readonly PracticeItem[];
@@ -33,7 +33,7 @@ export const roundMachine = setup({
     question: {
       initial: 'locked',
       states: {
-        locked: { tags: INPUT_LOCKED_TAG, after: { [DOUBLE_TAP_LOCK_MS]: 'ready' } },
+        locked: DOUBLE_TAP_LOCK_STATE,
         ready: {
           on: {
             ANSWER: {
@@ -49,7 +49,7 @@ export const roundMachine = setup({
     feedback: {
       initial: 'locked',
       states: {
-        locked: { tags: INPUT_LOCKED_TAG, after: { [DOUBLE_TAP_LOCK_MS]: 'ready' } },
+        locked: DOUBLE_TAP_LOCK_STATE,
         ready: {
           on: {
             NEXT: [
@@ -63,7 +63,7 @@ export const roundMachine = setup({
     summary: {
       initial: 'locked',
       states: {
-        locked: { tags: INPUT_LOCKED_TAG, after: { [DOUBLE_TAP_LOCK_MS]: 'ready' } },
+        locked: DOUBLE_TAP_LOCK_STATE,
         ready: { on: { RESTART: '#round.idle' } },
       },
     },

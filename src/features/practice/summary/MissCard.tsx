@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { explainAnswer, type AnsweredItem } from '../../../domain';
 import { Button, Card, IconButton, spacing, Text } from '../../../ui';
+import { openDesigner } from '../../cases';
 import { useNotation } from '../../settings';
 import { ChartTile } from '../ChartTile';
 import { listAnswerHighlights } from '../itemHighlights';
 import { ExplanationText } from '../round/ExplanationText';
 import { openGuidePage } from '../round/guideLinks';
-import { useOpenInDesigner } from '../useOpenInDesigner';
+import { useSavedCase } from '../useSavedCase';
 
 const THUMBNAIL_SIZE_POINTS = 88;
 
@@ -24,18 +25,24 @@ export const MissCard = memo(function MissCard({
   questionNumber,
 }: MissCardProps): ReactElement {
   const explanation = explainAnswer(item, useNotation());
-  const openInDesigner = useOpenInDesigner(`Practice: ${explanation.title}`, item.design);
-  const framing =
+  const { saveCase } = useSavedCase(`Practice: ${explanation.title}`, item.design);
+  const chartOptions =
     item.mode === 'whichClasp'
       ? { closeUpPositions: [item.position], showUndercuts: true }
       : { highlights: listAnswerHighlights(item) };
+
+  async function openInDesigner(): Promise<void> {
+    const caseId = await saveCase();
+    if (caseId !== null) openDesigner(caseId);
+  }
+
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
         <ChartTile
           dentition={item.design.dentition}
           components={item.design.components}
-          {...framing}
+          {...chartOptions}
           style={styles.thumbnail}
         />
         <View style={styles.fill}>

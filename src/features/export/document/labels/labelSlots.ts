@@ -1,4 +1,9 @@
-import { getBoxCenter, getToothNumberBox, type Box } from '../../../../chart/scene';
+import {
+  getBoxCenter,
+  getToothNumberBox,
+  interpolatePoint,
+  type Box,
+} from '../../../../chart/scene';
 import {
   findNeighborPosition,
   getSide,
@@ -67,7 +72,7 @@ function getNumberGap(arch: Arch, position: number): Point {
     return { x: center.x, y: center.y + THIRD_MOLAR_GAP_OFFSET_MM[arch] };
   }
   const neighborCenter = getBoxCenter(getToothNumberBox(arch, neighborPosition));
-  return { x: (center.x + neighborCenter.x) / 2, y: (center.y + neighborCenter.y) / 2 };
+  return interpolatePoint(center, neighborCenter, 0.5);
 }
 
 function getOutwardSign(position: number): number {

@@ -3,8 +3,7 @@ import {
   formatCircle,
   formatNumber,
   formatPolyline,
-  formatViewBox,
-  renderSceneContent,
+  renderSceneToSvg,
 } from '../../../../chart/scene';
 import { ARCH_LABELS, type Design, type Notation } from '../../../../domain';
 import { lightPalette } from '../../../../ui/tokens';
@@ -56,13 +55,12 @@ ${renderLabelLine(label, 'detail')}
 
 export function buildChartBlock({ dentition, components }: Design, notation: Notation): Block {
   const scene = buildScene(dentition, components, { notation, showFulcrumLine: true });
-  const viewBox = formatViewBox(getFigureViewBox(scene.viewBox));
-  const accessibleName = `${ARCH_LABELS[dentition.arch]} chart`;
-  return {
-    html: `<svg class="chart" role="img" aria-label="${accessibleName}" viewBox="${viewBox}">
-${renderSceneContent(scene, { palette: lightPalette, idPrefix: 'export-' })}
-${listChartLabels(scene, components, notation).map(renderLabel).join('')}
-</svg>`,
-    heightPoints: MIN_HEIGHT_POINTS,
-  };
+  const html = renderSceneToSvg(scene, {
+    palette: lightPalette,
+    idPrefix: 'export-',
+    viewBox: getFigureViewBox(scene.viewBox),
+    attributes: `class="chart" role="img" aria-label="${ARCH_LABELS[dentition.arch]} chart"`,
+    overlay: listChartLabels(scene, components, notation).map(renderLabel).join(''),
+  });
+  return { html, heightPoints: MIN_HEIGHT_POINTS };
 }

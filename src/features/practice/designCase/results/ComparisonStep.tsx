@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { createHighlights } from '../../../../chart';
 import {
   explainModelAnswer,
   listDifferingPositions,
@@ -86,7 +87,7 @@ export function ComparisonStep({ design, modelDesign, onBack }: ComparisonStepPr
       <Card style={styles.chartCard}>
         <ItemChart
           design={chartOption === 'model' ? modelDesign : design}
-          highlights={differingPositions.map((position) => ({ position, tone: 'warning' }))}
+          highlights={createHighlights(differingPositions, 'warning')}
           reservedHeightPoints={RESERVED_HEIGHT_POINTS}
         />
         <Text variant="caption" color="textSecondary" align="center" style={styles.caption}>

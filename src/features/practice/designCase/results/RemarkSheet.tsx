@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 
+import { createHighlights } from '../../../../chart';
 import {
   MARK_TABLE,
   TOPIC_LABELS,
@@ -53,10 +54,7 @@ export function RemarkSheet({ design, remark, onClose }: RemarkSheetProps): Reac
         <>
           <ItemChart
             design={design}
-            highlights={remark.toothPositions.map((position) => ({
-              position,
-              tone: MARK_STYLES[remark.mark].tone,
-            }))}
+            highlights={createHighlights(remark.toothPositions, MARK_STYLES[remark.mark].tone)}
             showFulcrumLine={
               remark.topic === 'indirectRetention' || ruleId === 'clasp-anterior-to-fulcrum'
             }
