@@ -1,8 +1,9 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { announceMessage } from './announceMessage';
 import { Card } from './Card';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -28,7 +29,7 @@ export function Stepper({
 }: StepperProps): ReactElement {
   function changeValue(nextValue: number): void {
     onChange(nextValue);
-    AccessibilityInfo.announceForAccessibility(`${label}: ${nextValue}`);
+    announceMessage(`${label}: ${nextValue}`);
   }
 
   return (

@@ -2,6 +2,7 @@ export * from './tokens';
 export { createThemedStyles, useTheme } from './theme';
 export { formatCount } from './formatCount';
 
+export { announceMessage } from './announceMessage';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button, type Action } from './Button';

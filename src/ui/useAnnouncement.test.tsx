@@ -1,32 +1,39 @@
 import { renderHook } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 
+import { recordAnnouncements } from '../../tests/helpers/announcements';
 import { useAnnouncement } from './useAnnouncement';
 
-const announceMock = jest.mocked(AccessibilityInfo.announceForAccessibility);
-
-beforeEach(() => announceMock.mockClear());
+beforeEach(() => jest.useFakeTimers());
 
 describe('useAnnouncement', () => {
-  it('announces each changed message', () => {
+  it('announces a changed message', async () => {
     const { rerender } = renderHook(useAnnouncement, { initialProps: 'Class I' });
 
-    rerender('Class II');
-
-    expect(announceMock.mock.calls).toEqual([['Class I'], ['Class II']]);
+    expect(await recordAnnouncements(() => rerender('Class II'))).toEqual(['Class II']);
   });
 
-  it('does not repeat an unchanged message', () => {
+  it('does not repeat an unchanged message', async () => {
     const { rerender } = renderHook(useAnnouncement, { initialProps: 'Class I' });
 
-    rerender('Class I');
-
-    expect(announceMock).toHaveBeenCalledTimes(1);
+    expect(await recordAnnouncements(() => rerender('Class I'))).toEqual([]);
   });
 
-  it('announces nothing for null', () => {
-    renderHook(() => useAnnouncement(null));
+  it('announces nothing for null', async () => {
+    expect(await recordAnnouncements(() => renderHook(() => useAnnouncement(null)))).toEqual([]);
+  });
 
-    expect(announceMock).not.toHaveBeenCalled();
+  it.each([
+    ['New best', 'Well done.', 'New best. Well done.'],
+    ['Removed the rest.', 'Class II', 'Removed the rest. Class II'],
+    ['Class II', 'Class II', 'Class II'],
+  ])('joins "%s" and "%s" of one render into "%s"', async (first, second, expectedMessage) => {
+    function useTwoAnnouncements(): void {
+      useAnnouncement(first);
+      useAnnouncement(second);
+    }
+
+    const announcements = await recordAnnouncements(() => renderHook(useTwoAnnouncements));
+
+    expect(announcements).toEqual([expectedMessage]);
   });
 });

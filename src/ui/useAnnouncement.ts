@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { announceMessage } from './announceMessage';
 
 /** Announces `message` to screen readers on mount and whenever it changes, unless it is empty. */
 export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) announceMessage(message);
   }, [message]);
 }

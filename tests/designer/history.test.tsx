@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { tapTooth } from '../helpers';
 import { buildAddEdit, buildDesign } from '../helpers/designBuilders';
-import { getToothState, pressControl, renderDesigner } from '../helpers/designer';
+import { getToothElement, getToothState, pressControl, renderDesigner } from '../helpers/designer';
 
 async function undoToothRemoval() {
   await renderDesigner(buildDesign({ missing: [36] }, buildAddEdit('rest', 'cingulum', 43)));
@@ -24,4 +24,16 @@ it('redoes an undone edit', async () => {
   await undoToothRemoval();
   await pressControl('button', 'Redo');
   expect(getToothState(43)).toBe('missing');
+});
+
+it('keeps both of two taps that arrive before the next render', async () => {
+  await renderDesigner(buildDesign({ missing: [36] }));
+  await act(async () => {
+    getToothElement(44).props.onAccessibilityTap();
+    getToothElement(45).props.onAccessibilityTap();
+  });
+  expect([getToothState(44), getToothState(45)]).toEqual([
+    'missing, Meshwork',
+    'missing, Meshwork',
+  ]);
 });

@@ -1,7 +1,6 @@
-import { AccessibilityInfo } from 'react-native';
-
 import { createDesign } from '../../src/domain';
-import { buildBlankDesign, buildDesign } from '../helpers/designBuilders';
+import { recordAnnouncements } from '../helpers';
+import { buildAddEdit, buildBlankDesign, buildDesign } from '../helpers/designBuilders';
 import {
   getToothElement,
   getToothState,
@@ -10,13 +9,24 @@ import {
   renderDesigner,
 } from '../helpers/designer';
 
-it('toggles a tooth and announces the new class', async () => {
+it('toggles a tooth', async () => {
   await renderDesigner(createDesign('mandibular'));
   await performToothAction(36, 'activate');
   expect(getToothState(36)).toBe('missing');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    'Class III, 0 modifications',
-  );
+});
+
+it('announces the new class', async () => {
+  await renderDesigner(createDesign('mandibular'));
+  const announcements = await recordAnnouncements(() => performToothAction(36, 'activate'));
+  expect(announcements).toEqual(['Class III, 0 modifications']);
+});
+
+it('announces the trim notice and the new class of one tap together', async () => {
+  await renderDesigner(buildDesign({ missing: [36] }, buildAddEdit('rest', 'cingulum', 43)));
+  const announcements = await recordAnnouncements(() => performToothAction(43, 'activate'));
+  expect(announcements).toEqual([
+    expect.stringMatching(/^Removed .+\. Class III, modification 1$/),
+  ]);
 });
 
 it('offers an action for each free surface, each component and the undercut', async () => {
@@ -50,8 +60,6 @@ it('edits a component', async () => {
 it('announces a refusal', async () => {
   await renderDesigner(buildBlankDesign({ missing: [36] }));
   await pressControl('radio', 'Meshwork');
-  await performToothAction(35, 'activate');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    '35 is present. Meshwork goes over a space.',
-  );
+  const announcements = await recordAnnouncements(() => performToothAction(35, 'activate'));
+  expect(announcements).toEqual(['35 is present. Meshwork goes over a space.']);
 });

@@ -1,10 +1,9 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import type { Notation } from '../../src/domain';
-import { advanceTime, renderApp } from '../helpers';
+import { advanceTime, recordAnnouncements, renderApp } from '../helpers';
 
 const ANIMATION_DURATION_MS = 400;
 
@@ -141,11 +140,9 @@ describe('Fulcrum line', () => {
   it('announces the outcome of a pull selected without dragging', async () => {
     await renderPage('fulcrum-line');
 
-    await selectOption('Soft pull');
+    const announcements = await recordAnnouncements(() => selectOption('Soft pull'));
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      expect.stringContaining('The saddle lifts.'),
-    );
+    expect(announcements).toEqual([expect.stringContaining('The saddle lifts.')]);
   });
 
   it('names the teeth of the indirect retainer under the occlusal chart', async () => {

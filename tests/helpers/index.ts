@@ -1,6 +1,7 @@
 // This comes first because expo-router/testing-library registers module mocks when it loads.
 export * from './renderApp';
 
+export * from './announcements';
 export * from './chartGestures';
 export * from './caseList';
 export { allowConsoleError } from './consoleErrors';

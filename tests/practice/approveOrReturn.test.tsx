@@ -1,5 +1,4 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { generateReviewRound } from '../../src/domain';
@@ -9,6 +8,7 @@ import {
   findSeededRound,
   playItems,
   pressAndSettle,
+  recordAnnouncements,
   renderPractice,
   swipeCard,
 } from '../helpers';
@@ -67,11 +67,11 @@ describe('Approve or Return', () => {
   it('announces the feedback', async () => {
     await renderFlawedCard();
 
-    await pressAndSettle('Return');
+    const announcements = await recordAnnouncements(() => pressAndSettle('Return'));
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect(announcements).toEqual([
       expect.stringMatching(/^Correct to return\. Lingual plate needed\./),
-    );
+    ]);
   });
 
   it.each([

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 
+import { announceMessage } from '../announceMessage';
 import {
   OverlayCommandsContext,
   OverlayStateContext,
@@ -40,7 +41,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
         Keyboard.dismiss();
         // A copy restarts the timeout when the same options are shown again.
         setToast({ ...options });
-        AccessibilityInfo.announceForAccessibility(options.message);
+        announceMessage(options.message);
       },
       hideToast() {
         setToast(null);

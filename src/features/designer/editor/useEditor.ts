@@ -1,5 +1,4 @@
-import { useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 
 import {
   analyzeArch,
@@ -14,7 +13,7 @@ import {
   type Severity,
 } from '../../../domain';
 import { useServices } from '../../../services';
-import { useStableCallback } from '../../../ui';
+import { announceMessage, useStableCallback } from '../../../ui';
 import { useNotation } from '../../settings';
 import type { Tool } from './tools';
 import { useSheetStack, type SheetStack } from './useSheetStack';
@@ -65,18 +64,25 @@ export function useEditor({ design, onChange, tools }: EditorOptions): Editor {
   const [claspType, setClaspType] = useState<ClaspType>('akers');
   // Feedback is stored with the design that it describes, so that an undo also hides it.
   const [report, setReport] = useState<{ design: Design; feedback: Feedback } | null>(null);
+  // A busy JavaScript thread can receive two taps before it renders the result of the first.
+  const latestDesignRef = useRef(design);
+  useLayoutEffect(() => {
+    latestDesignRef.current = design;
+  });
 
   function reportFeedback(feedback: Feedback | null, describedDesign = design): void {
     setReport(feedback && { design: describedDesign, feedback });
-    if (feedback) AccessibilityInfo.announceForAccessibility(feedback.message);
+    if (feedback) announceMessage(feedback.message);
   }
 
   function commitEdits(edits: readonly DesignEdit[], successMessage?: string): void {
-    applyEdits(design, edits, notation).match(
+    applyEdits(latestDesignRef.current, edits, notation).match(
       (outcome) => {
         haptics.playFeedback('tap');
         reportFeedback(createOutcomeFeedback(outcome.notice, successMessage), outcome.design);
-        if (outcome.design !== design) onChange(outcome.design);
+        if (outcome.design === latestDesignRef.current) return;
+        latestDesignRef.current = outcome.design;
+        onChange(outcome.design);
       },
       ({ reason }) => {
         haptics.playFeedback('error');
