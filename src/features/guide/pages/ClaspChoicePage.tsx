@@ -21,8 +21,8 @@ import { Figure } from '../parts/Figure';
 import { Introduction, NoteList } from '../parts/Notes';
 
 const CLOSE_UP_WIDTH_POINTS = 104;
-/** At a font scale of 1. With less room, the text moves below the close-up. */
-const MIN_TEXT_WIDTH_POINTS = 120;
+/** Fits the widest button at a font scale of 1. With less room, the text wraps below the close-up. */
+const MIN_TEXT_WIDTH_POINTS = 160;
 
 const ROLE_OPTIONS = [
   { value: 'terminal', label: 'Free end' },
