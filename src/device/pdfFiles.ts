@@ -3,7 +3,7 @@ export const PDF_MIME_TYPE = 'application/pdf';
 const PDF_EXTENSION = '.pdf';
 const DEFAULT_BASE_NAME = 'RPD design';
 
-/** At four bytes each, this leaves room for a suffix and the extension within 255 bytes. */
+/** At four bytes each, the name, a suffix and the extension fit within 255 bytes. */
 const MAX_BASE_NAME_CODE_POINTS = 60;
 
 /**

@@ -21,6 +21,7 @@ export * from './framework/components';
 export * from './framework/design';
 export * from './framework/edits';
 export * from './framework/explainComponent';
+export * from './framework/fdiBuilders';
 export * from './framework/fulcrumLine';
 export * from './framework/generateFramework';
 export * from './framework/indirectRetention';
@@ -32,6 +33,7 @@ export * from './framework/restPlan';
 export * from './framework/restSeats';
 export * from './framework/restTable';
 export * from './framework/schemas';
+export * from './framework/toothComponents';
 
 export * from './check/assessComponent';
 export * from './check/checkDesign';
@@ -40,6 +42,7 @@ export * from './check/ruleTable';
 
 export { MAX_QUIZ_MODIFICATION_COUNT } from './practice/classItem';
 export * from './practice/describePracticeChart';
+export * from './practice/designSummary';
 export * from './practice/explainAnswer';
 export * from './practice/flaws';
 export * from './practice/grading/gradeAttempt';
@@ -47,7 +50,6 @@ export { MARK_TABLE, type Mark, type Remark, type StageGrade } from './practice/
 export * from './practice/grading/modelAnswer';
 export * from './practice/items';
 export * from './practice/random';
-export * from './practice/reviewItem';
 export * from './practice/rounds';
 export { generateSurveyedCase, listClinicalNotes } from './practice/surveyedCase';
 export * from './practice/topicAccuracy';

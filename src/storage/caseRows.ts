@@ -152,7 +152,7 @@ export function decodeCase(rows: CaseRows<StoredRow>): DentalCase | null {
   return parsedCase.data ?? null;
 }
 
-/** A row whose `case_id` is invalid goes by its row ID, so that the user can still delete it. */
+/** A row whose `case_id` is invalid is identified by its row ID, so that it can be deleted. */
 export function getCaseId(row: StoredRow): string {
   return typeof row.case_id === 'string' && row.case_id !== '' ? row.case_id : row.id;
 }

@@ -1,5 +1,5 @@
 import { convertToViewPoint } from '../../src/chart/scene/viewBoxes';
-import { getToothPoint, type Arch } from '../../src/domain';
+import { getFdiArch, getToothPoint, type Arch } from '../../src/domain';
 import { parseFdiNumber } from './designBuilders';
 
 /** [distal, buccal] crown coordinates. A clasp arm lies on `buccal`. */
@@ -23,7 +23,7 @@ export function getSurfaceViewPoint(
   fdiNumber: number,
   surface: ToothSurface = 'occlusal',
 ) {
-  const arch = fdiNumber < 30 ? 'maxillary' : 'mandibular';
+  const arch = getFdiArch(fdiNumber);
   const [distal, buccal] = SURFACE_COORDINATES[surface];
   const chartPoint = getToothPoint(arch, parseFdiNumber(fdiNumber), distal, buccal);
   return convertToViewPoint(arch, chartPoint, chartWidth);

@@ -1,42 +1,40 @@
+import { difference } from 'es-toolkit/array';
+
 import {
-  applyEdits,
-  createComponent,
-  createDentition,
+  buildDentitionFromFdi,
+  createBlankDesign,
+  editDesign,
   filterComponents,
   formatToothNumber,
   generateDesign,
-  setClinicalCondition,
-  sortPositions,
+  getFdiArch,
+  parseFdiNumber,
   TOOTH_POSITIONS,
   updateTeeth,
   type Arch,
-  type ClinicalCondition,
-  type ComponentOfType,
   type ComponentType,
   type Dentition,
+  type DentitionDefinition,
   type Design,
   type DesignEdit,
-  type GaugeDepth,
   type UndercutZone,
 } from '../../src/domain';
 
+export {
+  buildAddEdit,
+  buildComponent,
+  buildRemoveEdit,
+  editDesign,
+  parseFdiNumber,
+} from '../../src/domain';
+
 /** Every tooth is given by its FDI number. */
-export interface DentitionOptions {
+export interface DentitionOptions extends Partial<DentitionDefinition> {
   /** Defaults to the arch of the first tooth in `missing` or `remaining`. */
   arch?: Arch;
-  missing?: number[];
   /** Marks every other tooth as missing. */
   remaining?: number[];
   replaced?: number[];
-  usedAsAbutments?: number[];
-  /** The depth defaults to 0.25 mm. */
-  undercuts?: Record<number, UndercutZone | [UndercutZone, GaugeDepth]>;
-  conditions?: ClinicalCondition[];
-}
-
-export function parseFdiNumber(fdiNumber: number) {
-  const quadrant = Math.floor(fdiNumber / 10);
-  return quadrant === 1 || quadrant === 4 ? 9 - (fdiNumber % 10) : 8 + (fdiNumber % 10);
 }
 
 export function getFdiNumber(arch: Arch, position: number) {
@@ -44,39 +42,19 @@ export function getFdiNumber(arch: Arch, position: number) {
 }
 
 export function buildDentition(options: DentitionOptions) {
-  const { missing = [], remaining, replaced = [], usedAsAbutments = [] } = options;
-  const arch = options.arch ?? ((remaining ?? missing)[0] < 30 ? 'maxillary' : 'mandibular');
-  const missingPositions = remaining
-    ? TOOTH_POSITIONS.filter((position) => !remaining.map(parseFdiNumber).includes(position))
-    : missing.map(parseFdiNumber);
-  let dentition = updateTeeth(createDentition(arch), missingPositions, { missing: true });
-  dentition = updateTeeth(dentition, replaced.map(parseFdiNumber), { replacementPlanned: true });
-  dentition = updateTeeth(dentition, usedAsAbutments.map(parseFdiNumber), { usedAsAbutment: true });
-  for (const [fdiNumber, undercut] of Object.entries(options.undercuts ?? {})) {
-    const [undercutLocation, undercutDepth] = Array.isArray(undercut)
-      ? undercut
-      : ([undercut, 0.25] as const);
-    dentition = updateTeeth(dentition, [parseFdiNumber(Number(fdiNumber))], {
-      undercutLocation,
-      undercutDepth,
-    });
+  const { missing = [], remaining, replaced = [] } = options;
+  const arch = options.arch ?? getFdiArch((remaining ?? missing)[0]);
+  let dentition = buildDentitionFromFdi(arch, { ...options, missing });
+  if (remaining) {
+    const missingPositions = difference(TOOTH_POSITIONS, remaining.map(parseFdiNumber));
+    dentition = updateTeeth(dentition, missingPositions, { missing: true });
   }
-  for (const condition of options.conditions ?? []) {
-    dentition = setClinicalCondition(dentition, condition, true);
-  }
-  return dentition;
+  return updateTeeth(dentition, replaced.map(parseFdiNumber), { replacementPlanned: true });
 }
 
 export function mirrorDentition(dentition: Dentition): Dentition {
   const teeth = dentition.teeth.map((tooth) => ({ ...tooth, position: 17 - tooth.position }));
   return { ...dentition, teeth: teeth.reverse() };
-}
-
-/** Throws if an edit is refused. */
-export function editDesign(design: Design, ...edits: DesignEdit[]) {
-  const result = applyEdits(design, edits);
-  if (result.isErr()) throw new Error(`edit refused: ${result.error.reason}`);
-  return result.value.design;
 }
 
 /** Returns the generated design for `options`, after `edits`. */
@@ -85,23 +63,7 @@ export function buildDesign(options: DentitionOptions, ...edits: DesignEdit[]) {
 }
 
 export function buildBlankDesign(options: DentitionOptions): Design {
-  return { dentition: buildDentition(options), components: [], frameworkStatus: 'none' };
-}
-
-export function buildComponent<Type extends ComponentType>(
-  type: Type,
-  detail: ComponentOfType<Type>['detail'],
-  ...fdiNumbers: number[]
-) {
-  return createComponent(type, sortPositions(fdiNumbers.map(parseFdiNumber)), detail, 'manual');
-}
-
-export function buildAddEdit(...args: Parameters<typeof buildComponent>): DesignEdit {
-  return { type: 'addComponent', component: buildComponent(...args) };
-}
-
-export function buildRemoveEdit(...args: Parameters<typeof buildComponent>): DesignEdit {
-  return { type: 'removeComponent', component: buildComponent(...args) };
+  return createBlankDesign(buildDentition(options));
 }
 
 export function buildToggleEdit(fdiNumber: number): DesignEdit {

@@ -107,7 +107,7 @@ export function assessComponent(
   };
 }
 
-/** A suitable surface is still a bad exchange when the clasp loses its required rest by it. */
+/** A moved rest is also unsuitable when the move removes a rest that the clasp requires. */
 function assessMovedRest(
   design: Pick<Design, 'dentition' | 'components'>,
   rest: Rest,
@@ -124,7 +124,7 @@ function assessMovedRest(
     : assessment;
 }
 
-/** Returns every clasp type, rest surface or major connector type for the place of `component`. */
+/** Returns every clasp type, rest surface or major connector type that can replace `component`. */
 export function listVariants(
   analysis: ArchAnalysis,
   component: Component,

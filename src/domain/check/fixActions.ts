@@ -1,6 +1,6 @@
 import { formatList } from '../dentition/notation';
 import { getSide, type Side } from '../dentition/teeth';
-import { planClasps, replanClasp } from '../framework/claspPlan';
+import { listSideClasps, planClasps, replanClasp } from '../framework/claspPlan';
 import { CLASP_TABLE } from '../framework/claspTable';
 import { createComponent, type Clasp, type Component, type Rest } from '../framework/components';
 import type { DesignEdit } from '../framework/edits';
@@ -74,8 +74,8 @@ export function formatClasp({ formatTeeth }: CheckContext, clasp: Clasp): string
   return `${CLASP_TABLE[clasp.detail].phrase} on ${formatTeeth(clasp.toothPositions)}`;
 }
 
-export function listPlannedOnSide({ analysis }: CheckContext, side: Side): Clasp[] {
-  return planClasps(analysis).filter((clasp) => getSide(clasp.toothPositions[0]) === side);
+export function listPlannedSideClasps({ analysis }: CheckContext, side: Side): Clasp[] {
+  return listSideClasps(planClasps(analysis), side);
 }
 
 function formatClasps(context: CheckContext, clasps: readonly Clasp[]): string {
@@ -103,7 +103,7 @@ export function createRemoveClaspFix(
       removal,
     ]);
   }
-  const plannedClasps = listPlannedOnSide(context, side);
+  const plannedClasps = listPlannedSideClasps(context, side);
   return createEditFix(`Use ${formatClasps(context, plannedClasps)} instead`, [
     removal,
     ...plannedClasps.flatMap((planned) => listClaspAssemblyEdits(context, planned)),

@@ -17,7 +17,7 @@ const SUPPRESSED_RULE_IDS: Partial<Record<RuleId, readonly RuleId[]>> = {
   'indirect-retainer-on-incisor': ['indirect-retainer-missing'],
 };
 
-/** The rests define the fulcrum line, so rules that depend on it wait until the rests are right. */
+/** The rests define the fulcrum line, so a rest fault suppresses the rules that depend on it. */
 function isSuppressedByRestFault(finding: Finding, cause: Finding): boolean {
   const dependsOnRests =
     RULE_TABLE[finding.ruleId].topic === 'indirectRetention' ||

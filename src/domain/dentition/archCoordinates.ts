@@ -1,3 +1,5 @@
+import { sum } from 'es-toolkit/math';
+
 import { getQuadrantIndex, getSide, TOOTH_POSITIONS, type Arch } from './teeth';
 
 /**
@@ -115,7 +117,7 @@ function computeToothFrame(arch: Arch, position: number): ToothFrame {
   const { crownWidths, crownDepths } = ARCH_DIMENSIONS[arch];
   const quadrantIndex = getQuadrantIndex(position);
   const width = crownWidths[quadrantIndex];
-  const mesialDistance = crownWidths.slice(0, quadrantIndex).reduce((sum, value) => sum + value, 0);
+  const mesialDistance = sum(crownWidths.slice(0, quadrantIndex));
   const distalSign = getSide(position) === 'right' ? -1 : 1;
   const arcLength = distalSign * (mesialDistance + width / 2);
   const center = getArchPoint(arch, arcLength, 0);

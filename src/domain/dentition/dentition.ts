@@ -70,6 +70,10 @@ export function createDentition(arch: Arch): Dentition {
   };
 }
 
+export function createPartialDentition(arch: Arch, missingPositions: readonly number[]): Dentition {
+  return updateTeeth(createDentition(arch), missingPositions, { missing: true });
+}
+
 export function getTooth(dentition: Dentition, position: number): ToothState {
   return dentition.teeth[position - 1];
 }

@@ -1,7 +1,9 @@
 import {
+  getPosition,
   getQuadrantIndex,
   getSide,
   getToothType,
+  TOOTH_TYPES,
   type Arch,
   type Side,
   type ToothType,
@@ -43,6 +45,21 @@ export function formatToothNumber(arch: Arch, position: number, notation: Notati
     case 'Palmer':
       return `${PALMER_QUADRANTS[arch][getSide(position)]}${quadrantNumber}`;
   }
+}
+
+function getFdiQuadrant(fdiNumber: number): number {
+  return Math.floor(fdiNumber / 10);
+}
+
+export function getFdiArch(fdiNumber: number): Arch {
+  const isMaxillary = Object.values(FDI_QUADRANTS.maxillary).includes(getFdiQuadrant(fdiNumber));
+  return isMaxillary ? 'maxillary' : 'mandibular';
+}
+
+/** Returns the position of the tooth within its arch. */
+export function parseFdiNumber(fdiNumber: number): number {
+  const isRight = getFdiQuadrant(fdiNumber) === FDI_QUADRANTS[getFdiArch(fdiNumber)].right;
+  return getPosition(isRight ? 'right' : 'left', TOOTH_TYPES[(fdiNumber % 10) - 1]);
 }
 
 /** Example: "a, b and c". */

@@ -65,6 +65,8 @@ export function getPosition(side: Side, toothType: ToothType): number {
   return side === 'right' ? TEETH_PER_SIDE - quadrantIndex : TEETH_PER_SIDE + 1 + quadrantIndex;
 }
 
+export const THIRD_MOLAR_POSITIONS = SIDES.map((side) => getPosition(side, 'thirdMolar'));
+
 export function getToothType(position: number): ToothType {
   return TOOTH_TYPES[getQuadrantIndex(position)];
 }

@@ -19,7 +19,7 @@ import {
   type FrameworkState,
 } from './componentEdits';
 import { sortComponents, type Component } from './components';
-import type { Design } from './design';
+import { createBlankDesign, type Design } from './design';
 import { designEditSchema, type DesignEdit } from './edits';
 import { generateFramework } from './generateFramework';
 import { findPlacementProblem } from './placement';
@@ -134,7 +134,7 @@ function dispatchEdit(design: Design, edit: DesignEdit, notation: Notation): Edi
     case 'generateFramework':
       return ok({ design: generateDesign(dentition), notice: null });
     case 'clearFramework':
-      return ok({ design: { dentition, components: [], frameworkStatus: 'none' }, notice: null });
+      return ok({ design: createBlankDesign(dentition), notice: null });
     case 'addComponent':
       return validatePlacement(design, edit.component, notation).andThen(() =>
         changeComponents(design, addComponent(components, edit.component)),

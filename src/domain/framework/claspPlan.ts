@@ -19,7 +19,7 @@ import {
 } from '../kennedy/analyzeArch';
 import { listReachableZones } from './claspLayout';
 import { selectClasp } from './claspSelection';
-import { createComponent, type Clasp } from './components';
+import { createComponent, filterComponents, type Clasp, type Component } from './components';
 
 function planToothClasp(analysis: ArchAnalysis, position: number): Clasp {
   return createComponent('clasp', [position], selectClasp(analysis, position).claspType, 'auto');
@@ -108,4 +108,10 @@ export function replanClasp(
 export function findPairedMolar(analysis: ArchAnalysis, position: number): number | undefined {
   const molarPair = findAuxiliaryMolarPair(analysis, getSide(position));
   return molarPair?.includes(position) ? molarPair.find((other) => other !== position) : undefined;
+}
+
+export function listSideClasps(components: readonly Component[], side: Side): Clasp[] {
+  return filterComponents(components, 'clasp').filter(
+    ({ toothPositions }) => getSide(toothPositions[0]) === side,
+  );
 }

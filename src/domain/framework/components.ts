@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit/array';
+
 export const COMPONENT_TYPES = [
   'majorConnector',
   'minorConnector',
@@ -99,6 +101,14 @@ export function filterComponents<Type extends ComponentType>(
   return components.filter(
     (component): component is ComponentOfType<Type> => component.type === type,
   );
+}
+
+/** Returns each tooth that has a component of `type`, once. */
+export function listComponentPositions(
+  components: readonly Component[],
+  type: ComponentType,
+): number[] {
+  return uniq(filterComponents(components, type).flatMap(({ toothPositions }) => toothPositions));
 }
 
 export function findMajorConnector(components: readonly Component[]): MajorConnector | undefined {

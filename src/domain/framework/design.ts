@@ -22,6 +22,10 @@ export interface DentalCase {
   readonly design: Design;
 }
 
+export function createBlankDesign(dentition: Dentition): Design {
+  return { dentition, components: [], frameworkStatus: 'none' };
+}
+
 export function createDesign(arch: Arch): Design {
-  return { dentition: createDentition(arch), components: [], frameworkStatus: 'none' };
+  return createBlankDesign(createDentition(arch));
 }

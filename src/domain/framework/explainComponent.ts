@@ -125,10 +125,13 @@ function explainIndirectRetainer(
     : `${purpose} ${choice}`;
 }
 
-function explainMeshwork({ analysis, formatRange }: ExplanationContext, mesh: Meshwork): string {
-  const purpose = `The lattice anchors the acrylic base of the saddle over ${formatRange(mesh.toothPositions)}.`;
+function explainMeshwork(
+  { analysis, formatRange }: ExplanationContext,
+  meshwork: Meshwork,
+): string {
+  const purpose = `The lattice anchors the acrylic base of the saddle over ${formatRange(meshwork.toothPositions)}.`;
   const span = analysis.spans.find(({ saddlePositions }) =>
-    saddlePositions.includes(mesh.toothPositions[0]),
+    saddlePositions.includes(meshwork.toothPositions[0]),
   );
   return span?.kind === 'distalExtension'
     ? `${purpose} A free-end saddle rests on the ridge, so it extends well back to spread the load.`

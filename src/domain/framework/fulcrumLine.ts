@@ -1,7 +1,7 @@
 import { getArchPoint, getToothFrame, type Point } from '../dentition/archCoordinates';
 import { getSide, sortAnteriorFirst, sortPositions, type Arch } from '../dentition/teeth';
 import { isExtensionSide, type ArchAnalysis } from '../kennedy/analyzeArch';
-import { filterComponents, type Component, type Rest } from './components';
+import { filterComponents, listComponentPositions, type Component, type Rest } from './components';
 import { getRestPoint } from './restSeats';
 
 export interface FulcrumEnd {
@@ -25,16 +25,18 @@ function findOpposingPosition(
   components: readonly Component[],
   terminalPosition: number,
 ): number | undefined {
-  const findMostPosterior = (positions: readonly number[]): number | undefined =>
+  const findMostPosteriorTooth = (positions: readonly number[]): number | undefined =>
     sortAnteriorFirst(positions)
       .filter((position) => position !== terminalPosition)
       .filter((position) => !isExtensionSide(analysis, getSide(position)))
       .at(-1);
   return (
-    findMostPosterior(filterComponents(components, 'rest').map((rest) => rest.toothPositions[0])) ??
-    findMostPosterior([
+    findMostPosteriorTooth(
+      filterComponents(components, 'rest').map((rest) => rest.toothPositions[0]),
+    ) ??
+    findMostPosteriorTooth([
       ...analysis.abutments.map((abutment) => abutment.position),
-      ...filterComponents(components, 'clasp').flatMap((clasp) => clasp.toothPositions),
+      ...listComponentPositions(components, 'clasp'),
     ])
   );
 }

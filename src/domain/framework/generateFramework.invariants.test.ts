@@ -8,7 +8,6 @@ import {
   collectFindings,
   createDentition,
   explainComponent,
-  filterComponents,
   findPlacementProblem,
   generateDesign,
   generateFramework,
@@ -18,6 +17,7 @@ import {
   TOOTH_POSITIONS,
   updateTeeth,
 } from '..';
+import { listComponentPositions } from './components';
 
 const PATTERN_COUNT = 2 ** 14;
 
@@ -47,10 +47,6 @@ function serializeComponents(components) {
   return components.map(getComponentKey).sort().join();
 }
 
-function listPositions(components, type) {
-  return filterComponents(components, type).flatMap((component) => component.toothPositions);
-}
-
 it('finds 16,379 classifiable patterns of 14 teeth on each arch', () => {
   expect(listAllPatterns()).toHaveLength(2 * 16_379);
 });
@@ -65,8 +61,8 @@ describe.each([
     designs = listDentitions().map(generateDesign);
   });
 
-  function findCounterexample(holdsInvariant) {
-    return designs.find((design) => !holdsInvariant(design));
+  function findCounterexample(satisfiesInvariant) {
+    return designs.find((design) => !satisfiesInvariant(design));
   }
 
   it('has no error, suppressed ones included', () => {
@@ -79,9 +75,9 @@ describe.each([
 
   it('has a minor connector on every tooth with a rest, clasp or indirect retainer', () => {
     const counterexample = findCounterexample(({ components }) => {
-      const joinedPositions = listPositions(components, 'minorConnector');
+      const joinedPositions = listComponentPositions(components, 'minorConnector');
       return ['rest', 'clasp', 'indirectRetainer']
-        .flatMap((type) => listPositions(components, type))
+        .flatMap((type) => listComponentPositions(components, type))
         .every((position) => joinedPositions.includes(position));
     });
 
@@ -90,7 +86,7 @@ describe.each([
 
   it('has a clasp on each side with a counted tooth', () => {
     const counterexample = findCounterexample(({ dentition, components }) => {
-      const claspedSides = listPositions(components, 'clasp').map(getSide);
+      const claspedSides = listComponentPositions(components, 'clasp').map(getSide);
       return analyzeArch(dentition).remainingPositions.every((position) =>
         claspedSides.includes(getSide(position)),
       );
@@ -101,7 +97,7 @@ describe.each([
 
   it('has a rest on every abutment', () => {
     const counterexample = findCounterexample(({ dentition, components }) => {
-      const restedPositions = listPositions(components, 'rest');
+      const restedPositions = listComponentPositions(components, 'rest');
       return analyzeArch(dentition).abutments.every(({ position }) =>
         restedPositions.includes(position),
       );

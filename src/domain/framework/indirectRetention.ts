@@ -32,7 +32,7 @@ function isEligible(analysis: ArchAnalysis, line: FulcrumLine, position: number)
 }
 
 /** Returns at most one position. A tie goes to the side without the distal extension. */
-function selectFurthest(
+function selectFurthestTooth(
   analysis: ArchAnalysis,
   line: FulcrumLine,
   positions: readonly number[],
@@ -57,9 +57,9 @@ export function selectIndirectRetainerTeeth(
   );
   const strongTeeth = eligible.filter((position) => !isIncisor(position) && !isMolar(position));
   const candidates = strongTeeth.length > 0 ? strongTeeth : eligible.filter(isIncisor);
-  if (analysis.kennedyClass === 'II') return selectFurthest(analysis, line, candidates);
+  if (analysis.kennedyClass === 'II') return selectFurthestTooth(analysis, line, candidates);
   return SIDES.flatMap((side) =>
-    selectFurthest(
+    selectFurthestTooth(
       analysis,
       line,
       candidates.filter((position) => getSide(position) === side),

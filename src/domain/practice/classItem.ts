@@ -1,4 +1,5 @@
 import { ARCHES } from '../dentition/teeth';
+import { createBlankDesign } from '../framework/design';
 import { classifySpans, type KennedyClass } from '../kennedy/classifyArch';
 import { findEdentulousSpans } from '../kennedy/spans';
 import type { ClassItem } from './items';
@@ -25,7 +26,7 @@ export function generateClassItem(random: RandomSource, kennedyClass: KennedyCla
   return {
     mode: 'nameClass',
     topic: 'classification',
-    design: { dentition, components: [], frameworkStatus: 'none' },
+    design: createBlankDesign(dentition),
     correctAnswer: { kennedyClass, modificationCount },
   };
 }

@@ -13,9 +13,9 @@ import {
   type Rest,
 } from '../framework/components';
 import type { FrameworkState } from '../framework/componentEdits';
-import { findFulcrumLine, getDistanceInFront } from '../framework/fulcrumLine';
-import { MIN_INDIRECT_RETENTION_MM } from '../framework/indirectRetention';
-import { getRestPoint, hasRestSeat, listRestSeats } from '../framework/restSeats';
+import { findFulcrumLine } from '../framework/fulcrumLine';
+import { getSeatDistance, MIN_INDIRECT_RETENTION_MM } from '../framework/indirectRetention';
+import { hasRestSeat, listRestSeats } from '../framework/restSeats';
 import { getAbutment } from '../kennedy/analyzeArch';
 import type { KennedyClass } from '../kennedy/classifyArch';
 import { DISTAL_EXTENSION_CLASSES } from './surveyedCase';
@@ -112,8 +112,7 @@ function listIndirectRetainerRemovals(framework: FrameworkState): Mutation[] {
   if (line === null || hasPlate(framework)) return [];
   const hasLeverage = listRestSeats(components)
     .filter((seat) => seat.isIndirectRetainer)
-    .map((seat) => getRestPoint(analysis.dentition.arch, seat.position, seat.surface))
-    .some((point) => getDistanceInFront(line, point) >= MIN_INDIRECT_RETENTION_MM);
+    .some((seat) => getSeatDistance(analysis, line, seat) >= MIN_INDIRECT_RETENTION_MM);
   return hasLeverage ? [createRemoval(filterComponents(components, 'indirectRetainer'))] : [];
 }
 

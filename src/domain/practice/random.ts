@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
+
 /** Returns a uniformly distributed number in [0, 1), like `Math.random`. */
 export type RandomSource = () => number;
 
@@ -20,7 +22,7 @@ export function pickWeighted<Value>(
   random: RandomSource,
   options: readonly Weighted<Value>[],
 ): Value {
-  let remainingWeight = random() * options.reduce((sum, { weight }) => sum + weight, 0);
+  let remainingWeight = random() * sumBy(options, ({ weight }) => weight);
   for (const { value, weight } of options.slice(0, -1)) {
     remainingWeight -= weight;
     if (remainingWeight < 0) return value;

@@ -1,18 +1,16 @@
-import { buildDesign } from '../../../tests/helpers/designBuilders';
 import { generateSamples, hasRepeatedArch } from '../../../tests/helpers/practiceSamples';
 import { CLINICAL_CONDITIONS, getTooth } from '../dentition/dentition';
 import { filterComponents } from '../framework/components';
 import { listDesignFindings } from './flaws';
 import type { ReviewItem } from './items';
-import { formatDesignSubtitle, summarizeClasps } from './reviewItem';
 import { generateReviewRound } from './rounds';
 
-function listFlawed(items: readonly ReviewItem[]): ReviewItem[] {
+function listFlawedItems(items: readonly ReviewItem[]): ReviewItem[] {
   return items.filter(({ correctAnswer }) => correctAnswer === 'return');
 }
 
 function getFlawedShare(items: readonly ReviewItem[]): number {
-  return listFlawed(items).length / items.length;
+  return listFlawedItems(items).length / items.length;
 }
 
 describe('2,000 Approve or Return cards', () => {
@@ -25,7 +23,9 @@ describe('2,000 Approve or Return cards', () => {
   });
 
   it('have 4 to 6 flaws in a round', () => {
-    expect(new Set(rounds.map((round) => listFlawed(round).length))).toEqual(new Set([4, 5, 6]));
+    expect(new Set(rounds.map((round) => listFlawedItems(round).length))).toEqual(
+      new Set([4, 5, 6]),
+    );
   });
 
   it('have no finding at all when the answer is Approve', () => {
@@ -33,7 +33,7 @@ describe('2,000 Approve or Return cards', () => {
   });
 
   it('have exactly one finding, an error, when the answer is Return', () => {
-    const severities = listFlawed(items).map(({ design }) =>
+    const severities = listFlawedItems(items).map(({ design }) =>
       listDesignFindings(design)
         .map(({ severity }) => severity)
         .join(),
@@ -43,7 +43,9 @@ describe('2,000 Approve or Return cards', () => {
   });
 
   it('show 13 kinds of flaw', () => {
-    const ruleIds = listFlawed(items).map(({ design }) => listDesignFindings(design)[0].ruleId);
+    const ruleIds = listFlawedItems(items).map(
+      ({ design }) => listDesignFindings(design)[0].ruleId,
+    );
 
     expect(new Set(ruleIds).size).toBe(13);
   });
@@ -78,30 +80,5 @@ describe('2,000 Approve or Return cards', () => {
 
   it('count towards no topic when the answer is Approve', () => {
     expect(new Set(correctItems.map(({ topic }) => topic))).toEqual(new Set([null]));
-  });
-});
-
-describe('summarizeClasps', () => {
-  it('merges equal clasps in equal undercuts', () => {
-    const design = buildDesign({ missing: [36, 37, 46, 47], undercuts: { 35: 'MB', 45: 'MB' } });
-
-    expect(summarizeClasps(design, 'FDI')).toEqual([
-      { title: 'RPI on 45 and 35', undercuts: 'MB · 0.25 mm' },
-    ]);
-  });
-
-  it('names both undercuts of an embrasure clasp, in the given notation', () => {
-    const design = buildDesign({ missing: [36, 37], undercuts: { 35: 'MB', 46: 'MB', 47: 'DB' } });
-
-    expect(summarizeClasps(design, 'Palmer')[0]).toEqual({
-      title: 'Embrasure on LR6–LR7',
-      undercuts: 'MB, DB · 0.25 mm',
-    });
-  });
-});
-
-describe('formatDesignSubtitle', () => {
-  it('names the arch and the major connector', () => {
-    expect(formatDesignSubtitle(buildDesign({ missing: [36] }))).toBe('Mandibular · Lingual bar');
   });
 });

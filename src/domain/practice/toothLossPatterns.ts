@@ -1,10 +1,11 @@
 import { range } from 'es-toolkit/math';
 
-import { createDentition, updateTeeth, type Dentition } from '../dentition/dentition';
+import { createPartialDentition, updateTeeth, type Dentition } from '../dentition/dentition';
 import {
   getPosition,
   getToothType,
   SIDES,
+  THIRD_MOLAR_POSITIONS,
   type Arch,
   type Side,
   type ToothType,
@@ -19,14 +20,14 @@ function createSpanOption(start: number, end: number, weight: number): SpanOptio
   return { value: range(Math.min(start, end), Math.max(start, end) + 1), weight };
 }
 
-function createOnEachSide(first: ToothType, last: ToothType, weight: number): SpanOption[] {
+function createSpansOnEachSide(first: ToothType, last: ToothType, weight: number): SpanOption[] {
   return SIDES.map((side) =>
     createSpanOption(getPosition(side, first), getPosition(side, last), weight),
   );
 }
 
 /** Returns the span from `first` on one side to `last` on the other, and its mirror image. */
-function createAcrossMidline(first: ToothType, last: ToothType, weight: number): SpanOption[] {
+function createMidlineSpans(first: ToothType, last: ToothType, weight: number): SpanOption[] {
   return [
     createSpanOption(getPosition('right', first), getPosition('left', last), weight),
     createSpanOption(getPosition('left', first), getPosition('right', last), weight),
@@ -45,39 +46,37 @@ function listDistalExtensions(side: Side): SpanOption[] {
 
 /** First molars are lost most often and canines least often. */
 const POSTERIOR_SPANS = [
-  ...createOnEachSide('firstMolar', 'firstMolar', 8),
-  ...createOnEachSide('secondPremolar', 'firstMolar', 10),
-  ...createOnEachSide('firstPremolar', 'firstMolar', 4),
-  ...createOnEachSide('firstPremolar', 'secondPremolar', 5),
-  ...createOnEachSide('secondPremolar', 'secondPremolar', 3),
-  ...createOnEachSide('firstPremolar', 'firstPremolar', 3),
-  ...createOnEachSide('canine', 'firstPremolar', 1),
+  ...createSpansOnEachSide('firstMolar', 'firstMolar', 8),
+  ...createSpansOnEachSide('secondPremolar', 'firstMolar', 10),
+  ...createSpansOnEachSide('firstPremolar', 'firstMolar', 4),
+  ...createSpansOnEachSide('firstPremolar', 'secondPremolar', 5),
+  ...createSpansOnEachSide('secondPremolar', 'secondPremolar', 3),
+  ...createSpansOnEachSide('firstPremolar', 'firstPremolar', 3),
+  ...createSpansOnEachSide('canine', 'firstPremolar', 1),
 ];
 
 const MIDLINE_SPANS = [
-  ...createAcrossMidline('centralIncisor', 'centralIncisor', 2),
-  ...createAcrossMidline('centralIncisor', 'lateralIncisor', 2),
-  ...createAcrossMidline('lateralIncisor', 'lateralIncisor', 4),
+  ...createMidlineSpans('centralIncisor', 'centralIncisor', 2),
+  ...createMidlineSpans('centralIncisor', 'lateralIncisor', 2),
+  ...createMidlineSpans('lateralIncisor', 'lateralIncisor', 4),
 ];
 
 /** Trauma can take more teeth than the incisors from an arch that is otherwise intact. */
 const CLASS_IV_SPANS = [
   ...MIDLINE_SPANS,
-  ...createAcrossMidline('centralIncisor', 'canine', 1),
-  ...createAcrossMidline('lateralIncisor', 'canine', 2),
-  ...createAcrossMidline('canine', 'canine', 2),
-  ...createAcrossMidline('canine', 'firstPremolar', 1),
+  ...createMidlineSpans('centralIncisor', 'canine', 1),
+  ...createMidlineSpans('lateralIncisor', 'canine', 2),
+  ...createMidlineSpans('canine', 'canine', 2),
+  ...createMidlineSpans('canine', 'firstPremolar', 1),
 ];
 
 const MODIFICATION_SPANS = [
   ...POSTERIOR_SPANS,
   ...MIDLINE_SPANS,
-  ...createOnEachSide('centralIncisor', 'centralIncisor', 1),
-  ...createOnEachSide('centralIncisor', 'lateralIncisor', 1),
-  ...createOnEachSide('lateralIncisor', 'lateralIncisor', 2),
+  ...createSpansOnEachSide('centralIncisor', 'centralIncisor', 1),
+  ...createSpansOnEachSide('centralIncisor', 'lateralIncisor', 1),
+  ...createSpansOnEachSide('lateralIncisor', 'lateralIncisor', 2),
 ];
-
-const THIRD_MOLAR_POSITIONS = SIDES.map((side) => getPosition(side, 'thirdMolar'));
 
 function pickDecidingPositions(
   random: RandomSource,
@@ -127,7 +126,7 @@ export function generateToothLossPattern(
   }
   const absentPositions = [...missingPositions, ...THIRD_MOLAR_POSITIONS];
   return updateTeeth(
-    updateTeeth(createDentition(arch), absentPositions, { missing: true }),
+    createPartialDentition(arch, absentPositions),
     missingPositions.filter((position) => getToothType(position) === 'secondMolar'),
     { replacementPlanned: true },
   );

@@ -2,12 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Chart } from '../../chart';
-import { createDentition, generateDesign, updateTeeth, type Design } from '../../domain';
+import { createPartialDentition, generateDesign, updateTeeth, type Design } from '../../domain';
 
 /** Maxillary Class II, modification 1. */
 function createIllustrationDesign(): Design {
-  let dentition = createDentition('maxillary');
-  dentition = updateTeeth(dentition, [1, 3, 4, 13, 14, 15, 16], { missing: true });
+  let dentition = createPartialDentition('maxillary', [1, 3, 4, 13, 14, 15, 16]);
   dentition = updateTeeth(dentition, [2], { undercutLocation: 'DB', undercutDepth: 0.25 });
   dentition = updateTeeth(dentition, [5, 12], { undercutLocation: 'MB', undercutDepth: 0.25 });
   return generateDesign(dentition);

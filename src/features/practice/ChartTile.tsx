@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Chart, type ChartProps } from '../../chart';
 import { createThemedStyles, radii } from '../../ui';
 
-/** A decorative chart on a rounded ground, for use inside a card. */
+/** A decorative chart on a rounded background, for use inside a card. */
 export function ChartTile({ style, ...chartProps }: Omit<ChartProps, 'label'>): ReactElement {
   const styles = useStyles();
   return (

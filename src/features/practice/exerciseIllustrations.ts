@@ -1,22 +1,16 @@
 import type { ChartProps } from '../../chart';
 import {
-  createDentition,
+  createPartialDentition,
   generateFramework,
   updateTeeth,
-  type Arch,
-  type Dentition,
   type PracticeMode,
 } from '../../domain';
 
-export function createPartialArch(arch: Arch, missingPositions: readonly number[]): Dentition {
-  return updateTeeth(createDentition(arch), missingPositions, { missing: true });
-}
-
-const CLASS_III_ARCH = createPartialArch('maxillary', [1, 13, 14, 16]);
+const CLASS_III_ARCH = createPartialDentition('maxillary', [1, 13, 14, 16]);
 
 const RPI_POSITION = 13;
 const CLASS_I_ARCH = updateTeeth(
-  createPartialArch('mandibular', [1, 2, 3, 14, 15, 16]),
+  createPartialDentition('mandibular', [1, 2, 3, 14, 15, 16]),
   [RPI_POSITION],
   { undercutLocation: 'MB', undercutDepth: 0.25 },
 );
@@ -29,5 +23,5 @@ export const EXERCISE_ILLUSTRATIONS: Record<PracticeMode, Omit<ChartProps, 'labe
     closeUpPositions: [RPI_POSITION],
     showUndercuts: true,
   },
-  nameClass: { dentition: createPartialArch('mandibular', [1, 3, 13, 14, 15, 16]) },
+  nameClass: { dentition: createPartialDentition('mandibular', [1, 3, 13, 14, 15, 16]) },
 };

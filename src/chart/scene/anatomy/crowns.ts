@@ -35,12 +35,16 @@ function getTemplate(arch: Arch, position: number): CrownTemplate {
   return CROWN_TEMPLATES[arch][getToothType(position)];
 }
 
-function placePoints(arch: Arch, position: number, points: readonly CrownPoint[]): Point[] {
+function convertToChartPoints(
+  arch: Arch,
+  position: number,
+  points: readonly CrownPoint[],
+): Point[] {
   return points.map((point) => getToothPoint(arch, position, ...point));
 }
 
 export function listCrownPoints(arch: Arch, position: number): Point[] {
-  return placePoints(arch, position, getTemplate(arch, position).outline);
+  return convertToChartPoints(arch, position, getTemplate(arch, position).outline);
 }
 
 export const getCrownPath = memoizeByArguments((arch: Arch, position: number) =>
@@ -49,7 +53,7 @@ export const getCrownPath = memoizeByArguments((arch: Arch, position: number) =>
 
 export function formatFissures(arch: Arch, position: number): string {
   return getTemplate(arch, position)
-    .fissures.map((fissure) => formatOpenSpline(placePoints(arch, position, fissure)))
+    .fissures.map((fissure) => formatOpenSpline(convertToChartPoints(arch, position, fissure)))
     .join('');
 }
 

@@ -1,7 +1,7 @@
 import {
-  filterComponents,
   getToothFrame,
   isToothCounted,
+  listComponentPositions,
   TOOTH_POSITIONS,
   type Arch,
   type Component,
@@ -42,11 +42,10 @@ function listAppearances(
   dentition: Dentition,
   components: readonly Component[],
 ): ToothAppearance[] {
-  const meshworks = filterComponents(components, 'meshwork');
+  const coveredPositions = listComponentPositions(components, 'meshwork');
   return dentition.teeth.map(({ position, missing }) => {
     if (!missing) return isToothCounted(dentition, position) ? 'present' : 'ignored';
-    const isCovered = meshworks.some(({ toothPositions }) => toothPositions.includes(position));
-    return isCovered ? 'covered' : 'missing';
+    return coveredPositions.includes(position) ? 'covered' : 'missing';
   });
 }
 

@@ -57,7 +57,7 @@ function createArm(centerline: readonly Point[], getWidth: (fraction: number) =>
   };
 }
 
-function traceAroundCrown(track: CrownTrack, startDegrees: number, endDegrees: number): Point[] {
+function traceArmCenterline(track: CrownTrack, startDegrees: number, endDegrees: number): Point[] {
   return traceCrownEdge(track, startDegrees, endDegrees, () => ARM_OUTSET_MM);
 }
 
@@ -66,12 +66,12 @@ function getTaperedWidth(fraction: number): number {
 }
 
 export function createRetentiveArm(track: CrownTrack, startDegrees: number): ClaspArm {
-  return createArm(traceAroundCrown(track, startDegrees, RETENTIVE_END_DEGREES), getTaperedWidth);
+  return createArm(traceArmCenterline(track, startDegrees, RETENTIVE_END_DEGREES), getTaperedWidth);
 }
 
 export function createWireArm(track: CrownTrack, startDegrees: number): ClaspArm {
   return createArm(
-    traceAroundCrown(track, startDegrees, RETENTIVE_END_DEGREES),
+    traceArmCenterline(track, startDegrees, RETENTIVE_END_DEGREES),
     () => WIRE_WIDTH_MM,
   );
 }
@@ -79,14 +79,14 @@ export function createWireArm(track: CrownTrack, startDegrees: number): ClaspArm
 /** Runs along the face opposite `track.face`. */
 export function createReciprocalArm(track: CrownTrack, startDegrees: number): ClaspArm {
   return createArm(
-    traceAroundCrown(track, -startDegrees, -RECIPROCAL_END_DEGREES),
+    traceArmCenterline(track, -startDegrees, -RECIPROCAL_END_DEGREES),
     () => RECIPROCAL_WIDTH_MM,
   );
 }
 
 /** Braces the face opposite `track.face`, and tapers only after it has rounded the tooth. */
 export function createRingArm(track: CrownTrack, startDegrees: number): ClaspArm {
-  return createArm(traceAroundCrown(track, -startDegrees, -RING_END_DEGREES), (fraction) =>
+  return createArm(traceArmCenterline(track, -startDegrees, -RING_END_DEGREES), (fraction) =>
     interpolateNumber(RECIPROCAL_WIDTH_MM, TIP_WIDTH_MM, fraction ** 3),
   );
 }
@@ -135,7 +135,7 @@ export function createIBarArms(tipTrack: CrownTrack, origin: BarOrigin): ClaspAr
 
 export function createTBarArms(tipTrack: CrownTrack, origin: BarOrigin): ClaspArm[] {
   const terminal = createArm(
-    traceAroundCrown(tipTrack, T_BAR_HEEL_DEGREES, T_BAR_TIP_DEGREES),
+    traceArmCenterline(tipTrack, T_BAR_HEEL_DEGREES, T_BAR_TIP_DEGREES),
     (fraction) => getTaperedWidth((1 + fraction) / 2),
   );
   return [createApproachArm(tipTrack, T_BAR_JUNCTION_DEGREES, origin), terminal];

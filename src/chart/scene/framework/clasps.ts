@@ -4,6 +4,7 @@ import {
   findNeighborPosition,
   getClaspLayout,
   isCastClasp,
+  listComponentPositions,
   type Arch,
   type Clasp,
   type ClaspType,
@@ -106,9 +107,9 @@ function buildClaspPart(context: FrameworkContext, clasp: Clasp, position: numbe
   const { originHalf, tipHalf, tipFace } = getClaspLayout(analysis, seats, clasp, position);
   const isDetached = isSurfaceDetached(context, position, originHalf);
   const neighborPosition = findNeighborPosition(position, originHalf);
-  const hasMeshwork = filterComponents(components, 'meshwork').some(
-    ({ toothPositions }) => neighborPosition !== null && toothPositions.includes(neighborPosition),
-  );
+  const hasMeshwork =
+    neighborPosition !== null &&
+    listComponentPositions(components, 'meshwork').includes(neighborPosition);
   return {
     component: clasp,
     position,

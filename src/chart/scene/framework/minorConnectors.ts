@@ -79,7 +79,7 @@ function tracePlateNeck(
   ].map((point) => createCorner(point, NECK_CORNER_RADIUS_MM));
 }
 
-/** A band that hugs the guide plane, and a neck that joins it to the saddle. */
+/** A band along the guide plane, and a neck that joins it to the saddle. */
 const getProximalPlate = memoizeByArguments((arch: Arch, position: number, half: ToothHalf) => {
   const track: CrownTrack = { arch, position, half, face: 'lingual' };
   const tracePlate = (outsetMm: number): Point[] =>

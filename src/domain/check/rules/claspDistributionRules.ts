@@ -4,16 +4,16 @@ import { getClaspLayout } from '../../framework/claspLayout';
 import { listRemainingOnSide } from '../../kennedy/analyzeArch';
 import type { CheckContext, ClaspedTooth } from '../checkContext';
 import type { Finding } from '../findings';
-import { createAddClaspsFix, createUndercutAction, listPlannedOnSide } from '../fixActions';
+import { createAddClaspsFix, createUndercutAction, listPlannedSideClasps } from '../fixActions';
 
-function listClaspedOnSide({ claspedTeeth }: CheckContext, side: Side): ClaspedTooth[] {
+function listClaspedTeethOnSide({ claspedTeeth }: CheckContext, side: Side): ClaspedTooth[] {
   return claspedTeeth.filter(({ position }) => getSide(position) === side);
 }
 
 function checkCrossArchRetention(context: CheckContext, side: Side): Finding | null {
-  if (listClaspedOnSide(context, side).length > 0) return null;
+  if (listClaspedTeethOnSide(context, side).length > 0) return null;
   if (listRemainingOnSide(context.analysis, side).length === 0) return null;
-  const plannedClasps = listPlannedOnSide(context, side);
+  const plannedClasps = listPlannedSideClasps(context, side);
   return {
     ruleId: 'cross-arch-retention-missing',
     severity: 'error',
@@ -27,8 +27,8 @@ function checkPosteriorRetention(context: CheckContext, side: Side): Finding | n
   const { analysis } = context;
   if (analysis.kennedyClass !== 'II' && analysis.kennedyClass !== 'IV') return null;
   if (!listRemainingOnSide(analysis, side).some(isMolar)) return null;
-  if (listClaspedOnSide(context, side).some(({ position }) => isMolar(position))) return null;
-  const molarClasps = listPlannedOnSide(context, side).filter((clasp) =>
+  if (listClaspedTeethOnSide(context, side).some(({ position }) => isMolar(position))) return null;
+  const molarClasps = listPlannedSideClasps(context, side).filter((clasp) =>
     clasp.toothPositions.some(isMolar),
   );
   return {
@@ -52,7 +52,7 @@ function findCommonFace(
 }
 
 function checkOpposedRetention(context: CheckContext): Finding | null {
-  const sides = SIDES.map((side) => listClaspedOnSide(context, side));
+  const sides = SIDES.map((side) => listClaspedTeethOnSide(context, side));
   const faces = sides.map((claspedTeeth) => findCommonFace(context, claspedTeeth));
   if (!faces.includes('buccal') || !faces.includes('lingual')) return null;
   const [{ position }] = sides[faces.indexOf('lingual')];

@@ -1,4 +1,4 @@
-import { filterComponents } from '../../framework/components';
+import { listComponentPositions } from '../../framework/components';
 import { planMeshwork } from '../../framework/generateFramework';
 import type { CheckContext } from '../checkContext';
 import type { Finding } from '../findings';
@@ -6,9 +6,7 @@ import { createAddEdit, createEditFix } from '../fixActions';
 
 export function checkMeshwork(context: CheckContext): Finding[] {
   const { analysis, components, formatRange, formatTeeth } = context;
-  const coveredPositions = filterComponents(components, 'meshwork').flatMap(
-    (meshwork) => meshwork.toothPositions,
-  );
+  const coveredPositions = listComponentPositions(components, 'meshwork');
   return analysis.spans.flatMap((span): Finding | [] => {
     const uncovered = span.positions.filter((position) => !coveredPositions.includes(position));
     if (uncovered.length === 0) return [];

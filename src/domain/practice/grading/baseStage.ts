@@ -1,5 +1,6 @@
+import { listComponentPositions } from '../../framework/components';
 import { listFindingRemarks } from './findingRemarks';
-import { listComponentPositions, type GradingContext } from './gradingContext';
+import type { GradingContext } from './gradingContext';
 import type { Remark } from './marks';
 
 export function listBaseRemarks(context: GradingContext): Remark[] {

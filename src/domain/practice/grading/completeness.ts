@@ -1,6 +1,10 @@
-import { filterComponents, type ComponentType } from '../../framework/components';
+import {
+  filterComponents,
+  listComponentPositions,
+  type ComponentType,
+} from '../../framework/components';
 import { hasRestSeat } from '../../framework/restSeats';
-import { listComponentPositions, type GradingContext } from './gradingContext';
+import type { GradingContext } from './gradingContext';
 
 // The check reports nothing about components that are absent from a nearly blank design. These
 // predicates keep such a design from earning a stage through the absence of findings.
@@ -33,7 +37,7 @@ export function isNearlyBlank(context: GradingContext): boolean {
   return !hasEssentials && !hasMostRests(context) && !hasMostClasps(context);
 }
 
-/** One absent component type is a mistake of its own stage; two mean that work has stopped early. */
+/** One absent component type is a mistake of its own stage; two mean that the design is incomplete. */
 export function isUnfinished(context: GradingContext): boolean {
   return countAbsentTypes(context) > 1 || isNearlyBlank(context);
 }

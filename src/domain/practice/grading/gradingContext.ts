@@ -1,10 +1,8 @@
-import { uniq } from 'es-toolkit/array';
-
 import { createCheckContext, type CheckContext } from '../../check/checkContext';
 import { collectFindings } from '../../check/checkDesign';
 import type { Finding } from '../../check/findings';
 import type { Notation } from '../../dentition/notation';
-import { filterComponents, findClasp, type Component } from '../../framework/components';
+import { findClasp, type Component } from '../../framework/components';
 import type { Design } from '../../framework/design';
 import { generateFramework } from '../../framework/generateFramework';
 import { getAbutment } from '../../kennedy/analyzeArch';
@@ -44,13 +42,6 @@ export function createGradingContext(design: Design, notation: Notation): Gradin
     modelComponents,
     modelFindings,
   };
-}
-
-export function listComponentPositions(
-  components: readonly Component[],
-  type: Component['type'],
-): number[] {
-  return uniq(filterComponents(components, type).flatMap(({ toothPositions }) => toothPositions));
 }
 
 /** False for a tooth that borders no span and has no clasp. */

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit/array';
 
 import { isIncisor, isMolar, sortPositions } from '../../dentition/teeth';
-import { filterComponents } from '../../framework/components';
+import { filterComponents, listComponentPositions } from '../../framework/components';
 import {
   FULCRUM_LINE_TOLERANCE_MM,
   getSeatDistance,
@@ -11,12 +11,7 @@ import { hasRestSeat, type RestSeat } from '../../framework/restSeats';
 import { hasDistalExtension } from '../../kennedy/analyzeArch';
 import { hasMostRests, isUnfinished } from './completeness';
 import { getFindingTopic, listFindingRemarks, MISSING_CLASP_RULE_IDS } from './findingRemarks';
-import {
-  createGradingContext,
-  isSupportingTooth,
-  listComponentPositions,
-  type GradingContext,
-} from './gradingContext';
+import { createGradingContext, isSupportingTooth, type GradingContext } from './gradingContext';
 import type { Remark } from './marks';
 
 const UNFINISHED_REMARK: Remark = {
@@ -71,7 +66,11 @@ function hasRestFault({ findings }: GradingContext): boolean {
 }
 
 /** Substitutes the generated rests, except those on incisors, which the check does not require. */
-function correctRests({ design, modelComponents, notation }: GradingContext): GradingContext {
+function substituteModelRests({
+  design,
+  modelComponents,
+  notation,
+}: GradingContext): GradingContext {
   const modelRests = filterComponents(modelComponents, 'rest').filter(
     ({ toothPositions }) => !isIncisor(toothPositions[0]),
   );
@@ -131,7 +130,7 @@ function listExtensionRemarks(context: GradingContext): Remark[] {
   const suitsOwnRests = hasRetainer(context) && submittedRemarks[0].mark === 'best';
   if (suitsOwnRests || !hasRestFault(context)) return submittedRemarks;
 
-  const correctedRemarks = listFulcrumRemarks(correctRests(context));
+  const correctedRemarks = listFulcrumRemarks(substituteModelRests(context));
   const [{ mark, toothPositions }] = correctedRemarks;
   if (mark === 'needsWork') return correctedRemarks;
   const isAttempted = hasRetainer(context) || listAuxiliaryRetainerPositions(context).length > 0;

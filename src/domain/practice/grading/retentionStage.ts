@@ -1,26 +1,15 @@
 import { assessComponent } from '../../check/assessComponent';
 import type { Finding } from '../../check/findings';
 import { formatClasp } from '../../check/fixActions';
-import { getSide, SIDES, type Side } from '../../dentition/teeth';
-import { replanClasp } from '../../framework/claspPlan';
+import { SIDES, type Side } from '../../dentition/teeth';
+import { listSideClasps, replanClasp } from '../../framework/claspPlan';
 import { isBarClasp } from '../../framework/claspTable';
 import { formatComponentTitle } from '../../framework/componentLabels';
-import {
-  filterComponents,
-  findClasp,
-  type Clasp,
-  type Component,
-} from '../../framework/components';
+import { findClasp, listComponentPositions, type Clasp } from '../../framework/components';
 import { explainComponent } from '../../framework/explainComponent';
 import { listFindingRemarks } from './findingRemarks';
-import { listComponentPositions, type GradingContext } from './gradingContext';
+import type { GradingContext } from './gradingContext';
 import type { Remark } from './marks';
-
-function listSideClasps(components: readonly Component[], side: Side): Clasp[] {
-  return filterComponents(components, 'clasp').filter(
-    ({ toothPositions }) => getSide(toothPositions[0]) === side,
-  );
-}
 
 /** Returns the members of `clasps` that share no tooth with any of `otherClasps`. */
 function listUnmatchedClasps(clasps: readonly Clasp[], otherClasps: readonly Clasp[]): Clasp[] {

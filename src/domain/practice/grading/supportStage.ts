@@ -3,18 +3,19 @@ import {
   filterComponents,
   findClasp,
   isSameComponent,
+  listComponentPositions,
   type Rest,
 } from '../../framework/components';
 import { planClaspRests } from '../../framework/restPlan';
 import { getAbutment } from '../../kennedy/analyzeArch';
 import { isNearlyBlank } from './completeness';
 import { listFindingRemarks } from './findingRemarks';
-import { listComponentPositions, type GradingContext } from './gradingContext';
+import type { GradingContext } from './gradingContext';
 import { listAuxiliaryRetainerPositions } from './indirectRetentionStage';
 import type { Remark } from './marks';
 
 /** The rests that go with the student's own clasp count as well as those of the generated design. */
-function isCalledFor(
+function isPlannedRest(
   { analysis, components, modelComponents }: GradingContext,
   rest: Rest,
 ): boolean {
@@ -46,7 +47,7 @@ function listOptionalRestRemarks(context: GradingContext): Remark[] {
   const retainerPositions = listAuxiliaryRetainerPositions(context);
   return filterComponents(context.components, 'rest')
     .filter((rest) => !retainerPositions.includes(rest.toothPositions[0]))
-    .filter((rest) => !isCalledFor(context, rest))
+    .filter((rest) => !isPlannedRest(context, rest))
     .map((rest) => createOptionalRestRemark(context, rest));
 }
 

@@ -16,7 +16,7 @@ export function CaseDraftProvider({ children }: { readonly children: ReactNode }
   const [store] = useState(() => new CaseDraftStore(database, clock));
 
   useEffect(() => {
-    // Termination gives no event, so leaving `active` is the last chance to save. Returning to
+    // Termination emits no event, so leaving `active` is the last chance to save. Returning to
     // `active` retries a failed save, since the user may have left to free some storage.
     const subscription = AppState.addEventListener('change', () => store.flushDrafts());
     return () => subscription.remove();

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Chart } from '../../../chart';
-import { createDentition, updateTeeth } from '../../../domain';
+import { createPartialDentition } from '../../../domain';
 import { useStoredQuery } from '../../../services';
 import { observeCaseSummaries } from '../../../storage';
 import {
@@ -19,9 +19,7 @@ import { SaveFailureBanner } from '../drafts/SaveFailureBanner';
 import { NewCaseSheet } from '../forms/NewCaseSheet';
 import { SearchableCaseList } from './SearchableCaseList';
 
-const EXAMPLE_DENTITION = updateTeeth(createDentition('mandibular'), [1, 2, 3, 13, 14, 16], {
-  missing: true,
-});
+const EXAMPLE_DENTITION = createPartialDentition('mandibular', [1, 2, 3, 13, 14, 16]);
 
 export function CasesScreen(): ReactElement {
   const { result, retryRead } = useStoredQuery(observeCaseSummaries);

@@ -10,13 +10,13 @@ import {
   getComponentLabel,
   getTooth,
   isSameComponent,
+  listToothComponents,
   listVariants,
 } from '../../../domain';
 import { Button, IconButton, spacing, Text } from '../../../ui';
 import { EditorSheet } from '../editor/EditorSheet';
 import { ScrollRow } from '../editor/ScrollRow';
 import { createComponentSheet, type ComponentSelection } from '../editor/sheetState';
-import { listToothComponents } from '../editor/toothComponents';
 import { formatUndercut } from '../editor/toothLabels';
 import type { Editor } from '../editor/useEditor';
 import { useEditorMetrics } from '../editor/useEditorMetrics';

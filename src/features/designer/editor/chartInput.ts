@@ -3,6 +3,7 @@ import {
   findMajorConnector,
   formatComponentTitle,
   getComponentLabel,
+  listToothComponents,
   type Component,
   type ComponentType,
 } from '../../../domain';
@@ -13,7 +14,6 @@ import {
   listToothAreas,
   type ToothArea,
 } from './tools';
-import { listToothComponents } from './toothComponents';
 import type { Editor } from './useEditor';
 
 /** A screen reader's equivalent of a tap on one surface or of a long press. */

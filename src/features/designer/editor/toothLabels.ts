@@ -4,12 +4,12 @@ import {
   formatUndercutDepth,
   getComponentLabel,
   getTooth,
+  listToothComponents,
   UNDERCUT_LABELS,
   type Design,
   type Notation,
   type ToothState,
 } from '../../../domain';
-import { listToothComponents } from './toothComponents';
 
 /** Example: "Mesiobuccal undercut, 0.25 mm". */
 export function formatUndercut({ undercutLocation, undercutDepth }: ToothState): string {

@@ -1,7 +1,7 @@
 import { union } from 'es-toolkit/array';
 
 import {
-  filterComponents,
+  listComponentPositions,
   sortPositions,
   type ArchAnalysis,
   type Component,
@@ -16,7 +16,7 @@ export function listSurveyPositions(
   return sortPositions(
     union(
       analysis.abutments.map(({ position }) => position),
-      filterComponents(components, 'clasp').flatMap(({ toothPositions }) => toothPositions),
+      listComponentPositions(components, 'clasp'),
     ),
   );
 }

@@ -28,7 +28,7 @@ export const APPLEGATE_EXAMPLES: readonly ClassExample[] = [
   { missing: [46], highlighted: [48, 38] },
   {
     missing: [36, 37],
-    thirdMolarAbutments: [38],
+    usedAsAbutments: [38],
     highlighted: [38],
     remark: 'It closes a space that would otherwise be a free end.',
   },

@@ -1,8 +1,9 @@
-import type {
-  CLASP_SELECTION_TABLE,
-  ClaspType,
-  MajorConnectorType,
-  RestSurface,
+import {
+  buildAddEdit,
+  type CLASP_SELECTION_TABLE,
+  type ClaspType,
+  type MajorConnectorType,
+  type RestSurface,
 } from '../../../domain';
 import {
   LOWER_CLASS_I,
@@ -12,19 +13,18 @@ import {
   UPPER_CLASS_III,
   UPPER_CLASS_IV,
 } from './baseCases';
-import { createAddition, type ExampleDefinition } from './buildExample';
+import type { ExampleDefinition } from './buildExample';
 
 /** The row for an unsurveyed tooth is a default, not a choice to teach. */
 export type ClaspSituation = Exclude<keyof typeof CLASP_SELECTION_TABLE, 'unsurveyed'>;
 
 export const SITUATION_EXAMPLES: Record<ClaspSituation, ExampleDefinition> = {
   terminalMB: { ...LOWER_CLASS_I, closeUp: [35] },
-  terminalMBShallowVestibule: { ...LOWER_CLASS_I, condition: 'shallowVestibule', closeUp: [35] },
+  terminalMBShallowVestibule: { ...LOWER_CLASS_I, conditions: ['shallowVestibule'], closeUp: [35] },
   terminalDB: { ...LOWER_CLASS_I, undercuts: { 45: 'DB', 35: 'DB' }, closeUp: [35] },
   terminalML: {
     ...LOWER_CLASS_I,
-    undercuts: { 45: 'ML', 35: 'ML' },
-    depths: { 45: 0.5, 35: 0.5 },
+    undercuts: { 45: ['ML', 0.5], 35: ['ML', 0.5] },
     closeUp: [35],
   },
   terminalDL: { ...LOWER_CLASS_I, undercuts: { 45: 'DL', 35: 'DL' }, closeUp: [35] },
@@ -46,18 +46,18 @@ export const CLASP_EXAMPLES: Record<ClaspType, ExampleDefinition> = {
   reverseAkers: SITUATION_EXAMPLES.spanAdjacent,
   combination: {
     ...SITUATION_EXAMPLES.terminalMB,
-    depths: { 35: 0.5 },
-    edits: [createAddition('clasp', 'combination', 35)],
+    undercuts: { 45: 'MB', 35: ['MB', 0.5] },
+    edits: [buildAddEdit('clasp', 'combination', 35)],
   },
   ring: SITUATION_EXAMPLES.molarMesial,
   embrasure: { ...UPPER_CLASS_II, closeUp: [17, 16] },
   rpi: SITUATION_EXAMPLES.terminalMB,
   rpa: SITUATION_EXAMPLES.terminalMBShallowVestibule,
   reverseRpa: SITUATION_EXAMPLES.terminalDB,
-  iBar: { ...LOWER_CLASS_III, edits: [createAddition('clasp', 'iBar', 35)], closeUp: [35] },
+  iBar: { ...LOWER_CLASS_III, edits: [buildAddEdit('clasp', 'iBar', 35)], closeUp: [35] },
   modifiedTBar: {
     ...SITUATION_EXAMPLES.terminalDB,
-    edits: [createAddition('clasp', 'modifiedTBar', 35)],
+    edits: [buildAddEdit('clasp', 'modifiedTBar', 35)],
   },
 };
 
@@ -69,11 +69,11 @@ export const REST_EXAMPLES: Record<RestSurface, ExampleDefinition> = {
 
 export const MAJOR_CONNECTOR_EXAMPLES: Record<MajorConnectorType, ExampleDefinition> = {
   lingualBar: LOWER_CLASS_I,
-  lingualPlate: { ...LOWER_CLASS_I, condition: 'lingualPlateNeeded' },
+  lingualPlate: { ...LOWER_CLASS_I, conditions: ['lingualPlateNeeded'] },
   palatalStrap: UPPER_CLASS_III,
   anteriorPosteriorStrap: UPPER_CLASS_I,
   fullPalate: { missing: [17, 16, 15, 14, 24, 25, 26, 27], undercuts: { 13: 'MB', 23: 'MB' } },
-  horseshoe: { ...UPPER_CLASS_IV, edits: [createAddition('majorConnector', 'horseshoe')] },
+  horseshoe: { ...UPPER_CLASS_IV, edits: [buildAddEdit('majorConnector', 'horseshoe')] },
 };
 
 export const MESHWORK_EXAMPLE: ExampleDefinition = {

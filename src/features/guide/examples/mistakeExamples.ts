@@ -1,105 +1,111 @@
-import type { RuleId } from '../../../domain';
+import { buildAddEdit, buildRemoveEdit, type RuleId } from '../../../domain';
 import { LOWER_CLASS_I, UPPER_CLASS_I, UPPER_CLASS_III, UPPER_CLASS_IV } from './baseCases';
-import { createAddition, createRemoval, type ExampleDefinition } from './buildExample';
+import type { ExampleDefinition } from './buildExample';
 
 const TERMINAL_PREMOLAR: ExampleDefinition = { ...LOWER_CLASS_I, closeUp: [35] };
 const BOUNDED_PREMOLAR: ExampleDefinition = { ...UPPER_CLASS_III, closeUp: [25] };
-const INDIRECT_RETAINER_REMOVAL = createRemoval('indirectRetainer', 'auxiliaryRest', 43, 33);
+const INDIRECT_RETAINER_REMOVAL = buildRemoveEdit('indirectRetainer', 'auxiliaryRest', 43, 33);
 
 /** For each rule, a design whose first finding is of that rule. */
 export const MISTAKE_EXAMPLES: Record<RuleId, ExampleDefinition> = {
   'major-connector-missing': {
     ...LOWER_CLASS_I,
-    edits: [createRemoval('majorConnector', 'lingualBar')],
+    edits: [buildRemoveEdit('majorConnector', 'lingualBar')],
   },
-  'meshwork-missing': { ...LOWER_CLASS_I, edits: [createRemoval('meshwork', 'lattice', 36, 37)] },
+  'meshwork-missing': { ...LOWER_CLASS_I, edits: [buildRemoveEdit('meshwork', 'lattice', 36, 37)] },
   'minor-connector-missing': {
     ...TERMINAL_PREMOLAR,
-    edits: [createRemoval('minorConnector', 'mesial', 35)],
+    edits: [buildRemoveEdit('minorConnector', 'mesial', 35)],
   },
-  'clasp-without-rest': { ...BOUNDED_PREMOLAR, edits: [createRemoval('rest', 'distal', 25)] },
+  'clasp-without-rest': { ...BOUNDED_PREMOLAR, edits: [buildRemoveEdit('rest', 'distal', 25)] },
   'abutment-without-rest': {
     ...UPPER_CLASS_IV,
-    edits: [createRemoval('rest', 'cingulum', 23)],
+    edits: [buildRemoveEdit('rest', 'cingulum', 23)],
     closeUp: [23],
   },
   'indirect-retainer-missing': { ...LOWER_CLASS_I, edits: [INDIRECT_RETAINER_REMOVAL] },
   'indirect-retainer-ineffective': {
     ...LOWER_CLASS_I,
-    edits: [INDIRECT_RETAINER_REMOVAL, createAddition('indirectRetainer', 'auxiliaryRest', 35)],
+    edits: [INDIRECT_RETAINER_REMOVAL, buildAddEdit('indirectRetainer', 'auxiliaryRest', 35)],
   },
-  'cross-arch-retention-missing': { ...LOWER_CLASS_I, edits: [createRemoval('clasp', 'rpi', 35)] },
+  'cross-arch-retention-missing': {
+    ...LOWER_CLASS_I,
+    edits: [buildRemoveEdit('clasp', 'rpi', 35)],
+  },
   'extension-rigid-clasp': {
     ...TERMINAL_PREMOLAR,
     edits: [
-      createAddition('rest', 'distal', 35),
-      createRemoval('rest', 'mesial', 35),
-      createAddition('clasp', 'akers', 35),
+      buildAddEdit('rest', 'distal', 35),
+      buildRemoveEdit('rest', 'mesial', 35),
+      buildAddEdit('clasp', 'akers', 35),
     ],
   },
   'mesial-rest-required': {
     ...TERMINAL_PREMOLAR,
-    edits: [createAddition('rest', 'distal', 35), createRemoval('rest', 'mesial', 35)],
+    edits: [buildAddEdit('rest', 'distal', 35), buildRemoveEdit('rest', 'mesial', 35)],
   },
   'ring-clasp-not-molar': {
     ...BOUNDED_PREMOLAR,
-    edits: [createAddition('rest', 'mesial', 25), createAddition('clasp', 'ring', 25)],
+    edits: [buildAddEdit('rest', 'mesial', 25), buildAddEdit('clasp', 'ring', 25)],
   },
   'bar-clasp-soft-tissue': {
     ...TERMINAL_PREMOLAR,
-    condition: 'shallowVestibule',
-    edits: [createAddition('clasp', 'rpi', 35)],
+    conditions: ['shallowVestibule'],
+    edits: [buildAddEdit('clasp', 'rpi', 35)],
   },
   'clasp-undercut-mismatch': {
     ...BOUNDED_PREMOLAR,
     undercuts: { ...UPPER_CLASS_III.undercuts, 25: 'DB' },
-    edits: [createAddition('clasp', 'akers', 25), createRemoval('rest', 'mesial', 25)],
+    edits: [buildAddEdit('clasp', 'akers', 25), buildRemoveEdit('rest', 'mesial', 25)],
   },
   'lingual-bar-clearance': {
     ...LOWER_CLASS_I,
-    condition: 'lingualPlateNeeded',
-    edits: [createAddition('majorConnector', 'lingualBar')],
+    conditions: ['lingualPlateNeeded'],
+    edits: [buildAddEdit('majorConnector', 'lingualBar')],
   },
   'torus-coverage': {
     ...UPPER_CLASS_I,
-    condition: 'palatalTorus',
-    edits: [createAddition('majorConnector', 'fullPalate')],
+    conditions: ['palatalTorus'],
+    edits: [buildAddEdit('majorConnector', 'fullPalate')],
   },
   'plate-without-terminal-rests': {
     missing: [36, 37],
     undercuts: { 46: 'MB', 35: 'MB' },
-    condition: 'lingualPlateNeeded',
-    edits: [createAddition('clasp', 'reverseAkers', 46), createRemoval('rest', 'mesial', 47)],
+    conditions: ['lingualPlateNeeded'],
+    edits: [buildAddEdit('clasp', 'reverseAkers', 46), buildRemoveEdit('rest', 'mesial', 47)],
     closeUp: [47],
   },
   'undercut-not-set': { ...BOUNDED_PREMOLAR, undercuts: { 17: 'DB', 15: 'MB', 27: 'DB' } },
-  'cast-clasp-depth-exceeded': { ...BOUNDED_PREMOLAR, depths: { 25: 0.75 } },
-  'extension-distal-rest': { ...TERMINAL_PREMOLAR, edits: [createAddition('rest', 'distal', 35)] },
+  'cast-clasp-depth-exceeded': {
+    ...BOUNDED_PREMOLAR,
+    undercuts: { ...UPPER_CLASS_III.undercuts, 25: ['MB', 0.75] },
+  },
+  'extension-distal-rest': { ...TERMINAL_PREMOLAR, edits: [buildAddEdit('rest', 'distal', 35)] },
   'posterior-retainer-missing': {
     missing: [46, 36, 37],
     undercuts: { 47: 'DB', 45: 'MB', 35: 'MB' },
-    edits: [createRemoval('clasp', 'akers', 47)],
+    edits: [buildRemoveEdit('clasp', 'akers', 47)],
   },
   'incisor-clasp': {
     missing: [11, 21],
     undercuts: { ...UPPER_CLASS_IV.undercuts, 22: 'DB' },
-    edits: [createAddition('clasp', 'akers', 22)],
+    edits: [buildAddEdit('clasp', 'akers', 22)],
     closeUp: [22],
   },
   'indirect-retainer-on-incisor': {
     ...LOWER_CLASS_I,
-    edits: [INDIRECT_RETAINER_REMOVAL, createAddition('indirectRetainer', 'auxiliaryRest', 41)],
+    edits: [INDIRECT_RETAINER_REMOVAL, buildAddEdit('indirectRetainer', 'auxiliaryRest', 41)],
   },
   'clasp-anterior-to-fulcrum': {
     ...LOWER_CLASS_I,
     undercuts: { ...LOWER_CLASS_I.undercuts, 33: 'DB' },
-    edits: [createAddition('clasp', 'akers', 33)],
+    edits: [buildAddEdit('clasp', 'akers', 33)],
   },
   'palatal-strap-insufficient': {
     ...UPPER_CLASS_I,
-    edits: [createAddition('majorConnector', 'palatalStrap')],
+    edits: [buildAddEdit('majorConnector', 'palatalStrap')],
   },
-  'horseshoe-flexure': { ...UPPER_CLASS_I, edits: [createAddition('majorConnector', 'horseshoe')] },
+  'horseshoe-flexure': { ...UPPER_CLASS_I, edits: [buildAddEdit('majorConnector', 'horseshoe')] },
   'insufficient-abutments': {
     missing: [47, 46, 45, 44, 42, 41, 31, 32, 34, 35, 36, 37],
     undercuts: { 43: 'MB', 33: 'MB' },
@@ -112,15 +118,15 @@ export const MISTAKE_EXAMPLES: Record<RuleId, ExampleDefinition> = {
   'bounded-rest-opposite-span': {
     ...BOUNDED_PREMOLAR,
     edits: [
-      createAddition('clasp', 'iBar', 25),
-      createAddition('rest', 'mesial', 25),
-      createRemoval('rest', 'distal', 25),
+      buildAddEdit('clasp', 'iBar', 25),
+      buildAddEdit('rest', 'mesial', 25),
+      buildRemoveEdit('rest', 'distal', 25),
     ],
   },
   'clasp-count-excessive': {
     ...UPPER_CLASS_III,
     undercuts: { ...UPPER_CLASS_III.undercuts, 14: 'DB' },
-    edits: [createAddition('rest', 'mesial', 14), createAddition('clasp', 'akers', 14)],
+    edits: [buildAddEdit('rest', 'mesial', 14), buildAddEdit('clasp', 'akers', 14)],
   },
   'clasp-in-esthetic-zone': {
     missing: [16, 24, 25, 26],
@@ -129,14 +135,14 @@ export const MISTAKE_EXAMPLES: Record<RuleId, ExampleDefinition> = {
   },
   'stress-release-not-indicated': {
     ...BOUNDED_PREMOLAR,
-    edits: [createAddition('rest', 'mesial', 25), createAddition('clasp', 'rpi', 25)],
+    edits: [buildAddEdit('rest', 'mesial', 25), buildAddEdit('clasp', 'rpi', 25)],
   },
   'indirect-retainer-not-indicated': {
     ...UPPER_CLASS_III,
-    edits: [createAddition('indirectRetainer', 'auxiliaryRest', 13)],
+    edits: [buildAddEdit('indirectRetainer', 'auxiliaryRest', 13)],
   },
   'wire-undercut-depth': {
     ...TERMINAL_PREMOLAR,
-    edits: [createAddition('clasp', 'combination', 35)],
+    edits: [buildAddEdit('clasp', 'combination', 35)],
   },
 };

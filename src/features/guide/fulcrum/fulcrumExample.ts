@@ -1,10 +1,11 @@
-import { createToothFormatter, filterComponents, type Notation } from '../../../domain';
 import {
-  buildExample,
-  createRemoval,
-  type Example,
-  type ExampleDefinition,
-} from '../examples/buildExample';
+  buildRemoveEdit,
+  createToothFormatter,
+  filterComponents,
+  listComponentPositions,
+  type Notation,
+} from '../../../domain';
+import { buildExample, type Example, type ExampleDefinition } from '../examples/buildExample';
 import { SITUATION_EXAMPLES } from '../examples/componentExamples';
 
 /** Its retentive arms are lingual, so that the side view, seen from the tongue, can show one. */
@@ -12,7 +13,7 @@ const WITH_RETAINER = SITUATION_EXAMPLES.terminalML;
 
 const WITHOUT_RETAINER: ExampleDefinition = {
   ...WITH_RETAINER,
-  edits: [createRemoval('indirectRetainer', 'auxiliaryRest', 43, 33)],
+  edits: [buildRemoveEdit('indirectRetainer', 'auxiliaryRest', 43, 33)],
 };
 
 /** Builds the design that the side view draws. */
@@ -25,7 +26,7 @@ export function describeFulcrumExample(
   notation: Notation,
 ): string {
   const { formatTeeth } = createToothFormatter(dentition.arch, notation);
-  const restPositions = filterComponents(components, 'rest').flatMap((rest) => rest.toothPositions);
+  const restPositions = listComponentPositions(components, 'rest');
   const retainer = filterComponents(components, 'indirectRetainer').at(0);
   const frontSupport = retainer
     ? `The rests on ${formatTeeth(retainer.toothPositions)}, in front of it, are the indirect retainer.`

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { createHighlights } from '../../../chart';
-import { filterComponents, formatToothList, type KennedyClass } from '../../../domain';
+import { formatToothList, listComponentPositions, type KennedyClass } from '../../../domain';
 import { Badge } from '../../../ui';
 import { useNotation } from '../../settings';
 import { PLACEMENT_CLASS_NOTES, PLACEMENT_NOTES } from '../content/notes';
@@ -16,9 +16,7 @@ export function ClaspPlacementPage(): ReactElement {
   const notation = useNotation();
   const [kennedyClass, setKennedyClass] = useState<KennedyClass>('I');
   const { dentition, components } = buildExample(CLASS_EXAMPLES[kennedyClass]);
-  const claspedPositions = filterComponents(components, 'clasp').flatMap(
-    (clasp) => clasp.toothPositions,
-  );
+  const claspedPositions = listComponentPositions(components, 'clasp');
   const summary = `Clasps on ${formatToothList(dentition.arch, claspedPositions, notation)}`;
   return (
     <>

@@ -6,12 +6,13 @@ import {
   explainClassification,
   getKennedyLabel,
   listApplegateSteps,
+  parseFdiNumber,
   type KennedyClass,
 } from '../../../domain';
 import { Badge, SectionHeader } from '../../../ui';
 import { useNotation } from '../../settings';
 import { CLASS_NOTES, type Note } from '../content/notes';
-import { buildExample, convertFdiToPosition } from '../examples/buildExample';
+import { buildExample } from '../examples/buildExample';
 import {
   APPLEGATE_EXAMPLES,
   CLASS_EXAMPLES,
@@ -30,7 +31,7 @@ interface ClassFigureProps extends Note {
 function ClassFigure({ definition, title, text }: ClassFigureProps): ReactElement {
   const notation = useNotation();
   const { dentition } = buildExample(definition);
-  const highlightedPositions = (definition.highlighted ?? []).map(convertFdiToPosition);
+  const highlightedPositions = (definition.highlighted ?? []).map(parseFdiNumber);
   return (
     <Figure>
       <Caption title={title} text={text} />

@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chart } from '../../../chart';
 import {
+  createPartialDentition,
   KENNEDY_CLASSES,
   PRACTICE_TOPICS,
   TOPIC_LABELS,
@@ -23,16 +24,15 @@ import {
   spacing,
   Text,
 } from '../../../ui';
-import { createPartialArch } from '../exerciseIllustrations';
 import { QuestionTitle } from '../questions/QuestionTitle';
 import { useIsCompactHeight } from '../useIsCompactHeight';
 import { EXERCISE_TITLE } from './exerciseTitle';
 
 const EXAMPLE_ARCHES: Record<KennedyClass, Dentition> = {
-  I: createPartialArch('maxillary', [1, 2, 3, 4, 13, 14, 15, 16]),
-  II: createPartialArch('maxillary', [1, 13, 14, 15, 16]),
-  III: createPartialArch('maxillary', [1, 12, 13, 14, 16]),
-  IV: createPartialArch('maxillary', [1, 7, 8, 9, 10, 16]),
+  I: createPartialDentition('maxillary', [1, 2, 3, 4, 13, 14, 15, 16]),
+  II: createPartialDentition('maxillary', [1, 13, 14, 15, 16]),
+  III: createPartialDentition('maxillary', [1, 12, 13, 14, 16]),
+  IV: createPartialDentition('maxillary', [1, 7, 8, 9, 10, 16]),
 };
 
 /** The height of an example arch as a fraction of the window height. */

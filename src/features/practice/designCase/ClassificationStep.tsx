@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import {
   ARCH_LABELS,
+  createBlankDesign,
   MAX_QUIZ_MODIFICATION_COUNT,
   type ClassAnswer,
   type Dentition,
@@ -82,7 +83,7 @@ export function ClassificationStep({
       <QuestionTitle title={getQuestion(requestedClass)} />
       <Card style={styles.chartCard}>
         <ItemChart
-          design={{ dentition, components: [], frameworkStatus: 'none' }}
+          design={createBlankDesign(dentition)}
           reservedHeightPoints={RESERVED_HEIGHT_POINTS}
         />
       </Card>

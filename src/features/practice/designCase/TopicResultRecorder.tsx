@@ -14,9 +14,9 @@ export function TopicResultRecorder({
   topicResults,
   children,
 }: TopicResultRecorderProps): ReactElement {
-  const { saveFailed, retrySave } = useSavedResult({ topicResults });
+  const { hasSaveFailed, retrySave } = useSavedResult({ topicResults });
   return children(
-    saveFailed && (
+    hasSaveFailed && (
       <Banner
         message="Your weak topics could not be updated. Your device may be low on storage."
         action={{ label: 'Retry', onPress: retrySave }}

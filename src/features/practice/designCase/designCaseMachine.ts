@@ -1,6 +1,7 @@
 import { assign, raise, setup } from 'xstate';
 
 import {
+  createBlankDesign,
   generateSurveyedCase,
   isClassAnswerCorrect,
   listAttemptTopicResults,
@@ -41,10 +42,6 @@ type DesignCaseEvent =
   | { type: 'CLOSE_COMPARISON' }
   | { type: 'RETRY'; keepsDesign: boolean };
 
-function createBlankDesign({ dentition }: Design): Design {
-  return { dentition, components: [], frameworkStatus: 'none' };
-}
-
 export function getAttempt({ history, classAnswer, requestedClass }: DesignCaseContext): Attempt {
   return { design: history.present, classAnswer, isClassGiven: requestedClass !== null };
 }
@@ -68,7 +65,7 @@ export const designCaseMachine = setup({
       requestedClass,
       modelDesign,
       classAnswer: null,
-      history: createHistory(createBlankDesign(modelDesign)),
+      history: createHistory(createBlankDesign(modelDesign.dentition)),
       submissionCount: 0,
       topicResults: null,
     };
@@ -124,7 +121,7 @@ export const designCaseMachine = setup({
               actions: assign(({ context, event }) => ({
                 history: event.keepsDesign
                   ? context.history
-                  : pushHistory(context.history, createBlankDesign(context.modelDesign)),
+                  : pushHistory(context.history, createBlankDesign(context.modelDesign.dentition)),
               })),
             },
           },

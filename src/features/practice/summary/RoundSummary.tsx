@@ -66,7 +66,7 @@ export function RoundSummary({
 }: RoundSummaryProps): ReactElement {
   const score = countCorrectAnswers(answeredItems);
   const answerCount = answeredItems.length;
-  const { recordedRound, saveFailed, retrySave } = useSavedResult({
+  const { recordedRound, hasSaveFailed, retrySave } = useSavedResult({
     round: mode && { mode, score },
     topicResults: listTopicResults(answeredItems),
   });
@@ -85,7 +85,7 @@ export function RoundSummary({
         </FixedBar>
       }
     >
-      {saveFailed && (
+      {hasSaveFailed && (
         <Banner
           message="This result could not be saved. Your device may be low on storage."
           action={{ label: 'Retry', onPress: retrySave }}

@@ -68,7 +68,7 @@ const saveResultMachine = setup({
 interface SavedResult {
   /** Set once the score is stored. */
   readonly recordedRound?: RecordedRound;
-  readonly saveFailed: boolean;
+  readonly hasSaveFailed: boolean;
   readonly retrySave: () => void;
 }
 
@@ -78,7 +78,7 @@ export function useSavedResult(result: PracticeResult): SavedResult {
   const [snapshot, send] = useMachine(saveResultMachine, { input: { ...result, services } });
   return {
     recordedRound: snapshot.context.recordedRound,
-    saveFailed: snapshot.hasTag('failed'),
+    hasSaveFailed: snapshot.hasTag('failed'),
     retrySave: () => send({ type: 'RETRY' }),
   };
 }

@@ -12,9 +12,9 @@ import {
   REST_SURFACES,
   REST_TABLE,
   TOOTH_POSITIONS,
+  TYPES_BY_PROMINENCE,
   type Arch,
   type Component,
-  type ComponentType,
   type Notation,
   type Point,
   type RestSeat,
@@ -31,15 +31,6 @@ export interface ChartLabel extends LabelText {
   /** Where the leader ends, on the component that `title` names. */
   readonly target: Point;
 }
-
-/** A tooth has one label, which points at the first of these types that the tooth carries. */
-const TYPE_PRECEDENCE: readonly ComponentType[] = [
-  'clasp',
-  'indirectRetainer',
-  'rest',
-  'meshwork',
-  'minorConnector',
-];
 
 function describeSeats(seats: readonly RestSeat[]): string {
   if (seats.length === 0) return 'No rest';
@@ -83,7 +74,7 @@ function describeComponent(
   }
 }
 
-/** Returns a label for each tooth that carries a component, then one for the major connector. */
+/** Labels the most prominent component of each tooth, then the major connector. */
 export function listChartLabels(
   scene: Scene,
   components: readonly Component[],
@@ -105,7 +96,7 @@ export function listChartLabels(
   return [...TOOTH_POSITIONS, null].flatMap((position) => {
     const anchor = minBy(
       anchors.filter((candidate) => candidate.position === position),
-      ({ component }) => TYPE_PRECEDENCE.indexOf(component.type),
+      ({ component }) => TYPES_BY_PROMINENCE.indexOf(component.type),
     );
     return anchor ? createLabel(anchor) : [];
   });

@@ -5,6 +5,7 @@ import {
   findFulcrumLine,
   isCastClasp,
   isToothCounted,
+  listComponentPositions,
   listRestSeats,
   type Design,
 } from '../../../../domain';
@@ -44,9 +45,7 @@ const REST_SWATCH = renderAreaSwatch(
 );
 
 function hasUncoveredMissingTooth({ dentition, components }: Design): boolean {
-  const coveredPositions = filterComponents(components, 'meshwork').flatMap(
-    ({ toothPositions }) => toothPositions,
-  );
+  const coveredPositions = listComponentPositions(components, 'meshwork');
   return dentition.teeth.some(
     ({ missing, position }) => missing && !coveredPositions.includes(position),
   );

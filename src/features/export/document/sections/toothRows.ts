@@ -12,6 +12,7 @@ import {
   getTooth,
   listAttachments,
   listRestSeats,
+  listToothComponents,
   MINOR_CONNECTOR_LABELS,
   MINOR_CONNECTOR_TYPES,
   REST_SURFACES,
@@ -91,9 +92,7 @@ function createToothRow(
   components: readonly Component[],
   position: number,
 ): ToothRow {
-  const toothComponents = components.filter(({ toothPositions }) =>
-    toothPositions.includes(position),
-  );
+  const toothComponents = listToothComponents(components, position);
   const clasps = filterComponents(toothComponents, 'clasp');
   return {
     positions: [position],

@@ -1,6 +1,6 @@
-import { filterComponents, type Component, type ComponentType } from '../../../domain';
+import { filterComponents, type Component, type ComponentType } from './components';
 
-const TYPES_BY_PROMINENCE: readonly ComponentType[] = [
+export const TYPES_BY_PROMINENCE: readonly ComponentType[] = [
   'clasp',
   'indirectRetainer',
   'rest',
