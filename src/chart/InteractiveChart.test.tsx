@@ -13,7 +13,7 @@ function renderChart(initialProps: Partial<InteractiveChartProps> = {}) {
       <InteractiveChart
         width={358}
         notation="FDI"
-        describeTooth={(position) => ({ label: `Position ${position}`, checked: position === 3 })}
+        describeTooth={(position) => ({ label: `Position ${position}`, selected: position === 3 })}
         {...buildDesign({ missing: [36, 37, 46, 47], undercuts: { 35: 'MB' } })}
         {...handlers}
         {...initialProps}
@@ -71,13 +71,13 @@ describe('screen readers', () => {
   it('get the state of each tooth', () => {
     renderChart();
 
-    expect(screen.getByRole('switch', { checked: true })).toHaveAccessibleName('Position 3');
+    expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName('Position 3');
   });
 
   it.each(['accessibilityAction', 'accessibilityTap'])('activate a tooth by %s', (eventName) => {
     const { onToothAction } = renderChart();
 
-    fireEvent(screen.getByRole('switch', { name: 'Position 5' }), eventName, {
+    fireEvent(screen.getByRole('button', { name: 'Position 5' }), eventName, {
       nativeEvent: { actionName: 'activate' },
     });
 

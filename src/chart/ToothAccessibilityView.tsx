@@ -8,8 +8,6 @@ import { getToothViewPoint, getViewScale } from './scene/viewBoxes';
 export interface ToothDescription {
   readonly label: string;
   readonly hint?: string;
-  /** Makes the tooth a switch. Without it, the tooth is a button. */
-  readonly checked?: boolean;
   readonly selected?: boolean;
   /** Actions besides `activate`. */
   readonly actions?: readonly { readonly name: string; readonly label: string }[];
@@ -34,7 +32,6 @@ export const ToothAccessibilityView = memo(function ToothAccessibilityView({
   chartWidth,
   label,
   hint,
-  checked,
   selected,
   actions = [],
   onAction,
@@ -44,10 +41,10 @@ export const ToothAccessibilityView = memo(function ToothAccessibilityView({
   return (
     <View
       accessible
-      role={checked === undefined ? 'button' : 'switch'}
+      role="button"
       aria-label={label}
-      aria-checked={checked}
-      // ARIA does not allow `aria-selected` on these roles.
+
+      // ARIA does not allow `aria-selected` on a button.
       accessibilityState={{ selected }}
       accessibilityHint={hint}
       accessibilityActions={[ACTIVATE_ACTION, ...actions]}

@@ -5,7 +5,7 @@ import type { RandomSource } from '../domain';
 import type { Database } from '../storage';
 
 /** Paper dimensions in points (1/72 inch). */
-export interface PageSize {
+interface PageSize {
   readonly width: number;
   readonly height: number;
 }

@@ -17,7 +17,7 @@ import { TABLES } from './schema';
 
 const MAX_RESULTS_PER_TOPIC = 20;
 
-export interface TopicHistory {
+interface TopicHistory {
   readonly topic: PracticeTopic;
   /** Whether each of the latest answers was correct, oldest first. */
   readonly recentResults: readonly boolean[];

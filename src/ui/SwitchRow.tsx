@@ -13,7 +13,6 @@ interface SwitchRowProps {
   description?: string;
   checked: boolean;
   onChange: (checked: boolean) => void;
-  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,7 +22,6 @@ export function SwitchRow({
   description,
   checked,
   onChange,
-  disabled,
   style,
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
@@ -33,7 +31,6 @@ export function SwitchRow({
       aria-label={label}
       aria-checked={checked}
       accessibilityHint={description}
-      disabled={disabled}
       onPress={() => onChange(!checked)}
       style={[styles.row, style]}
     >

@@ -12,10 +12,9 @@ interface ToggleChipProps {
   label: string;
   checked: boolean;
   onChange: (checked: boolean) => void;
-  disabled?: boolean;
 }
 
-export function ToggleChip({ label, checked, onChange, disabled }: ToggleChipProps): ReactElement {
+export function ToggleChip({ label, checked, onChange }: ToggleChipProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, container } = toneColors[checked ? 'primary' : 'neutral'];
   return (
@@ -23,7 +22,6 @@ export function ToggleChip({ label, checked, onChange, disabled }: ToggleChipPro
       role="switch"
       aria-label={label}
       aria-checked={checked}
-      disabled={disabled}
       onPress={() => onChange(!checked)}
       style={styles.touchTarget}
     >

@@ -2,7 +2,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 
 import { darkPalette, lightPalette, type Palette } from './tokens';
 
-export interface Theme {
+interface Theme {
   readonly colors: Palette;
   readonly isDark: boolean;
 }

@@ -1,7 +1,7 @@
 import type { ColorName, Palette } from '../../ui/tokens';
 
-export type GradientName = 'enamelGradient' | 'metalGradient';
-export type Paint = ColorName | GradientName;
+type GradientName = 'enamelGradient' | 'metalGradient';
+type Paint = ColorName | GradientName;
 
 /** Lengths are millimetres. Strokes have round caps and joins. */
 export interface PathShape {

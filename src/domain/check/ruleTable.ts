@@ -7,7 +7,7 @@ export const DESIGN_TOPICS = [
 ] as const;
 export type DesignTopic = (typeof DESIGN_TOPICS)[number];
 
-export interface RuleDefinition {
+interface RuleDefinition {
   readonly title: string;
   readonly topic: DesignTopic;
 }

@@ -12,7 +12,7 @@ export interface Point {
 }
 
 /** A crown's size and local axes. */
-export interface ToothFrame {
+interface ToothFrame {
   /** Signed arc length from the midline to the crown's centre; negative on the patient's right. */
   readonly arcLength: number;
   readonly center: Point;

@@ -18,9 +18,9 @@ export const CLINICAL_CONDITIONS = [
   'shallowVestibule',
 ] as const;
 export type ClinicalCondition = (typeof CLINICAL_CONDITIONS)[number];
-export type ClinicalConditions = Readonly<Record<ClinicalCondition, boolean>>;
+type ClinicalConditions = Readonly<Record<ClinicalCondition, boolean>>;
 
-export interface ClinicalConditionDefinition {
+interface ClinicalConditionDefinition {
   readonly label: string;
   readonly description: string;
   readonly arches: readonly Arch[];

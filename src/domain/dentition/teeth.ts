@@ -26,7 +26,7 @@ export const TOOTH_TYPES = [
 ] as const;
 export type ToothType = (typeof TOOTH_TYPES)[number];
 
-export type ToothGroup = 'incisor' | 'canine' | 'premolar' | 'molar';
+type ToothGroup = 'incisor' | 'canine' | 'premolar' | 'molar';
 
 const TOOTH_GROUPS: Record<ToothType, ToothGroup> = {
   centralIncisor: 'incisor',

@@ -17,7 +17,7 @@ import { buildMinorConnectors, listAttachments } from './minorConnectors';
 import { findToothProblem } from './placement';
 import { planClaspRests, planRests } from './restPlan';
 
-export interface Adaptation {
+interface Adaptation {
   readonly components: readonly Component[];
   /** Tells the user what was removed or trimmed; null when nothing was. */
   readonly notice: string | null;

@@ -24,14 +24,14 @@ import { designEditSchema, type DesignEdit } from './edits';
 import { generateFramework } from './generateFramework';
 import { findPlacementProblem } from './placement';
 
-export interface EditOutcome {
+interface EditOutcome {
   /** The same reference as the input when the edit changes nothing. */
   readonly design: Design;
   /** Tells the user what else the edit removed or trimmed. */
   readonly notice: string | null;
 }
 
-export interface EditRefusal {
+interface EditRefusal {
   /** User-facing text. */
   readonly reason: string;
 }

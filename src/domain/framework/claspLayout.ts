@@ -13,7 +13,7 @@ import { createComponent, type Clasp, type Rest } from './components';
 import { getRestSurface, hasRestSeat, type RestSeat } from './restSeats';
 
 /** The course of a clasp on one of its teeth. */
-export interface ClaspLayout {
+interface ClaspLayout {
   /** Where the arms leave their minor connector. A bar approaches from the saddle on this half. */
   readonly originHalf: ToothHalf;
   /** Where the retentive tip ends. This is the recorded undercut only if the clasp reaches it. */

@@ -4,7 +4,7 @@ import { getUndercutHalf } from '../dentition/undercuts';
 import { getAbutment, type ArchAnalysis } from '../kennedy/analyzeArch';
 import type { ClaspType } from './components';
 
-export interface ClaspSelection {
+interface ClaspSelection {
   /** The abutment and undercut to which the row applies, for display. */
   readonly situation: string;
   readonly claspType: ClaspType;

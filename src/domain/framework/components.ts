@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit/array';
 
-export const COMPONENT_TYPES = [
+const COMPONENT_TYPES = [
   'majorConnector',
   'minorConnector',
   'rest',

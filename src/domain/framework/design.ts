@@ -3,7 +3,7 @@ import type { Arch } from '../dentition/teeth';
 import type { Component } from './components';
 
 export const FRAMEWORK_STATUSES = ['none', 'generated', 'edited'] as const;
-export type FrameworkStatus = (typeof FRAMEWORK_STATUSES)[number];
+type FrameworkStatus = (typeof FRAMEWORK_STATUSES)[number];
 
 export interface Design {
   readonly dentition: Dentition;

@@ -4,7 +4,7 @@ import { isExtensionSide, type ArchAnalysis } from '../kennedy/analyzeArch';
 import { filterComponents, listComponentPositions, type Component, type Rest } from './components';
 import { getRestPoint } from './restSeats';
 
-export interface FulcrumEnd {
+interface FulcrumEnd {
   readonly position: number;
   readonly point: Point;
 }

@@ -2,7 +2,7 @@ import { isAnterior } from '../dentition/teeth';
 import type { ArchAnalysis } from '../kennedy/analyzeArch';
 import type { MajorConnectorType } from './components';
 
-export interface MajorConnectorSelection {
+interface MajorConnectorSelection {
   readonly connectorType: MajorConnectorType;
   readonly reason: string;
 }

@@ -2,7 +2,7 @@ import type { Arch } from '../dentition/teeth';
 import type { ComponentDescription } from './claspTable';
 import { MAJOR_CONNECTOR_TYPES, type MajorConnectorType } from './components';
 
-export interface MajorConnectorDefinition extends ComponentDescription {
+interface MajorConnectorDefinition extends ComponentDescription {
   /** The name inside a sentence, with its indefinite article. */
   readonly phrase: string;
   readonly arch: Arch;

@@ -4,7 +4,7 @@ import { getQuadrantIndex, isIncisor, type Arch } from '../dentition/teeth';
 import { classifyArch, type Classification } from './classifyArch';
 import type { Span } from './spans';
 
-export interface SpanRoles {
+interface SpanRoles {
   readonly decidingSpans: readonly Span[];
   readonly modificationSpans: readonly Span[];
 }

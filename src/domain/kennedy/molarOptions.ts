@@ -7,7 +7,7 @@ import { getKennedyLabel } from './classifyArch';
 import { findEdentulousSpans } from './spans';
 
 export const MOLAR_OPTION_TYPES = ['replacementPlanned', 'usedAsAbutment'] as const;
-export type MolarOptionType = (typeof MOLAR_OPTION_TYPES)[number];
+type MolarOptionType = (typeof MOLAR_OPTION_TYPES)[number];
 
 export interface MolarOption {
   readonly option: MolarOptionType;

@@ -14,7 +14,7 @@ export function formatDesignSubtitle({ dentition, components }: Design): string 
   return [ARCH_LABELS[dentition.arch], ...connectorLabels].join(' · ');
 }
 
-export interface ClaspSummary {
+interface ClaspSummary {
   /** Example: "RPI on 45 and 35". */
   readonly title: string;
   /** Example: "MB · 0.25 mm". */

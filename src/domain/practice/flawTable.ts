@@ -27,7 +27,7 @@ export interface ComponentChange {
 }
 
 /** The changes that together make one error. The first one's component is its subject. */
-export type Mutation = readonly ComponentChange[];
+type Mutation = readonly ComponentChange[];
 
 interface FlawDefinition {
   /** The clinical condition without which the mutation is not an error. */

@@ -46,7 +46,7 @@ const CLINICAL_NOTES: Record<ClinicalCondition, string> = {
   shallowVestibule: 'Shallow buccal vestibule',
 };
 
-export interface CaseRequest {
+interface CaseRequest {
   /** Random when absent. */
   readonly kennedyClass?: KennedyClass;
   /** When absent, the case has a random condition or none. */

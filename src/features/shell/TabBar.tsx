@@ -29,7 +29,7 @@ export function TabBar({
     const color = focused ? 'primary' : 'textSecondary';
 
     function handlePress(): void {
-      // useScrollToTop listens for tabPress.
+      // The navigator expects a custom tab bar to emit tabPress.
       navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
       navigation.navigate(route.name);
     }

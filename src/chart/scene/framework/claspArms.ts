@@ -92,7 +92,7 @@ export function createRingArm(track: CrownTrack, startDegrees: number): ClaspArm
 }
 
 /** Where a bar clasp starts. Without meshwork there, it starts at the proximal plate. */
-export interface BarOrigin {
+interface BarOrigin {
   readonly half: ToothHalf;
   readonly hasMeshwork: boolean;
 }

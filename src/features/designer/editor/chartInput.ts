@@ -17,7 +17,7 @@ import {
 import type { Editor } from './useEditor';
 
 /** A screen reader's equivalent of a tap on one surface or of a long press. */
-export interface ToothAction {
+interface ToothAction {
   /** Unique among the actions of one tooth. */
   readonly label: string;
   readonly onSelect: () => void;

@@ -32,7 +32,7 @@ export const COMPONENT_TOOLS: readonly ComponentType[] = [
   'meshwork',
 ];
 
-export interface ComponentTool {
+interface ComponentTool {
   readonly type: ComponentType;
   /** Applies when `type` is `clasp`. */
   readonly claspType: ClaspType;

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 
 import { formatTopicList, PRACTICE_MODES, selectWeakestTopics } from '../../../domain';
 import { Banner, LargeTitleHeader, ListGroup, ListRow, Screen, SectionHeader } from '../../../ui';
+import { EXERCISE_TITLE } from '../designCase/exerciseTitle';
 import { usePracticeScores, useRankedTopics } from '../useStoredProgress';
 import { ExerciseCard } from './ExerciseCard';
 
@@ -27,7 +28,7 @@ export function PracticeHubScreen(): ReactElement {
       <ListGroup>
         <ListRow
           icon={ClipboardPen}
-          title="Design a Case"
+          title={EXERCISE_TITLE}
           description="Design from a blank chart and have it marked."
           showChevron
           onPress={() => router.navigate('/practice/design-case')}
