@@ -9,6 +9,7 @@ import {
   getCenterPoint,
   longPressTooth,
   restartApp,
+  tapTeeth,
   tapTooth,
   test,
   type Point,
@@ -26,10 +27,6 @@ import { VIEWPORTS } from './helpers/previewConfig';
 const CROWN_RADIUS_PIXELS = 16;
 /** From the top edge of a sheet to the centre of its title. */
 const SHEET_TITLE_OFFSET_PIXELS = 35;
-
-async function tapTeeth(page: Page, fdiNumbers: number[]) {
-  for (const fdiNumber of fdiNumbers) await tapTooth(page, fdiNumber);
-}
 
 function getHeading(page: Page, name: string) {
   return page.getByRole('heading', { name, exact: true });

@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
 
-import { expect, tapTooth, test } from './helpers';
+import { expect, tapTeeth, test } from './helpers';
 import { createFirstCase, tapButton } from './helpers/designer';
 
 test('acceptance check 9: Export shows the chart, labels, legend and disclaimer, and shares them', async ({
   page,
 }) => {
   await createFirstCase(page, 'Mandibular');
-  for (const fdiNumber of [36, 37, 46, 47]) await tapTooth(page, fdiNumber);
+  await tapTeeth(page, [36, 37, 46, 47]);
   await tapButton(page, 'Auto framework');
 
   await tapButton(page, 'Export');

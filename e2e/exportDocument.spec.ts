@@ -6,7 +6,7 @@ import { createDesign, type DentalCase, type Notation } from '../src/domain';
 import { buildExportDocument } from '../src/features/export/document/buildExportDocument';
 import { editedDesignArbitrary, PROPERTY_SEED } from '../tests/helpers/arbitraries';
 import {
-  buildCase,
+  buildExportCase,
   CROWDED_DESIGN,
   DESIGN_WITH_FINDINGS,
   LONGEST_CASE_NAME,
@@ -19,13 +19,13 @@ const DISCLAIMER =
   'For educational use only. Confirm every design with a qualified instructor or dentist before any clinical use.';
 
 const DOCUMENTS: [string, DentalCase, Notation, number][] = [
-  ['an empty case', buildCase(createDesign('maxillary')), 'FDI', 1],
-  ['a usual case', buildCase(USUAL_DESIGN), 'FDI', 1],
-  ['a case with open findings in Palmer', buildCase(DESIGN_WITH_FINDINGS), 'Palmer', 1],
-  ['a 60-character name', buildCase(DESIGN_WITH_FINDINGS, LONGEST_CASE_NAME), 'FDI', 1],
-  ['the most crowded case', buildCase(CROWDED_DESIGN), 'Universal', 2],
-  ['a name of 60 wide letters', buildCase(CROWDED_DESIGN, 'W'.repeat(60)), 'Palmer', 2],
-  ['a name of 60 emoji', buildCase(CROWDED_DESIGN, '🦷'.repeat(60)), 'Palmer', 2],
+  ['an empty case', buildExportCase(createDesign('maxillary')), 'FDI', 1],
+  ['a usual case', buildExportCase(USUAL_DESIGN), 'FDI', 1],
+  ['a case with open findings in Palmer', buildExportCase(DESIGN_WITH_FINDINGS), 'Palmer', 1],
+  ['a 60-character name', buildExportCase(DESIGN_WITH_FINDINGS, LONGEST_CASE_NAME), 'FDI', 1],
+  ['the most crowded case', buildExportCase(CROWDED_DESIGN), 'Universal', 2],
+  ['a name of 60 wide letters', buildExportCase(CROWDED_DESIGN, 'W'.repeat(60)), 'Palmer', 2],
+  ['a name of 60 emoji', buildExportCase(CROWDED_DESIGN, '🦷'.repeat(60)), 'Palmer', 2],
 ];
 
 function loadDocument(page: Page, dentalCase: DentalCase, notation: Notation = 'FDI') {
@@ -97,7 +97,7 @@ for (const [description, dentalCase, notation, expectedPageCount] of DOCUMENTS) 
 
 test('seeded random designs overflow no page in a wide font', async ({ page }) => {
   const designs = fc.sample(editedDesignArbitrary, { seed: PROPERTY_SEED, numRuns: 60 });
-  const documents = designs.map((design) => buildExportDocument(buildCase(design), 'Palmer'));
+  const documents = designs.map((design) => buildExportDocument(buildExportCase(design), 'Palmer'));
   await page.setContent(documents.map(({ html }) => html).join(''));
 
   await applyWideFont(page);
@@ -107,14 +107,14 @@ test('seeded random designs overflow no page in a wide font', async ({ page }) =
 
 for (const name of [...SPECIAL_CASE_NAMES, 'Two  spaces']) {
   test(`the name "${name}" appears as typed`, async ({ page }) => {
-    await loadDocument(page, buildCase(USUAL_DESIGN, name));
+    await loadDocument(page, buildExportCase(USUAL_DESIGN, name));
 
     expect(await page.getByRole('heading', { level: 1 }).innerText()).toBe(name);
   });
 }
 
 test('an Arabic name runs from right to left', async ({ page }) => {
-  await loadDocument(page, buildCase(USUAL_DESIGN, 'حالة ١'));
+  await loadDocument(page, buildExportCase(USUAL_DESIGN, 'حالة ١'));
 
   await expect(page.getByRole('heading', { level: 1 })).toHaveCSS('direction', 'rtl');
 });

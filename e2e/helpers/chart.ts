@@ -7,17 +7,14 @@ import {
   getSurfaceViewPoint,
   type ToothSurface,
 } from '../../tests/helpers/chartPoints';
-import { longPressPoint, type Point } from './touch';
+import { getBoundingBox, longPressPoint, type Point } from './touch';
 
 async function getScreenPoint(
   page: Page,
   getViewPoint: (chartWidth: number) => Point,
 ): Promise<Point> {
   const chart = page.getByTestId(CHART_TEST_ID).filter({ visible: true }).last();
-  // This also waits until the chart has stopped moving.
-  await chart.scrollIntoViewIfNeeded();
-  const box = await chart.boundingBox();
-  if (box === null) throw new Error(`${chart} has no bounding box because it is not visible.`);
+  const box = await getBoundingBox(chart);
   const { x, y } = getViewPoint(box.width);
   return { x: box.x + x, y: box.y + y };
 }
@@ -31,6 +28,10 @@ export async function tapTooth(
     getSurfaceViewPoint(width, fdiNumber, surface),
   );
   await page.touchscreen.tap(x, y);
+}
+
+export async function tapTeeth(page: Page, fdiNumbers: readonly number[]): Promise<void> {
+  for (const fdiNumber of fdiNumbers) await tapTooth(page, fdiNumber);
 }
 
 export async function longPressTooth(

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { DESIGN_CASE_SEED, type Placement } from '../../tests/helpers/designCaseFixtures';
 import { launchApp } from './app';
 import { tapTooth } from './chart';
-import { tapButton, tapOption } from './designer';
+import { tapButton, tapOption } from './controls';
 
 export async function openDesignCase(page: Page): Promise<void> {
   await launchApp(page, {

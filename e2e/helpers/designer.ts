@@ -3,16 +3,9 @@ import type { Page } from '@playwright/test';
 import type { Design } from '../../src/domain';
 import { CHART_TEST_ID } from '../../tests/helpers/chartPoints';
 import { launchApp } from './app';
+import { tapButton, tapOption } from './controls';
 
 export const CASE_NAME = 'Clinic seminar 4';
-
-export async function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).tap();
-}
-
-export async function tapOption(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('radio', { name, exact: true }).tap();
-}
 
 export async function openListedCase(page: Page, name = CASE_NAME): Promise<void> {
   await tapButton(page, new RegExp(`^${name},`));

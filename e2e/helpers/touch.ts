@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { getBoxCenter, type Box } from '../../src/chart/scene';
+
 const LONG_PRESS_DURATION_MS = 800;
 const SWIPE_STEP_COUNT = 12;
 /** A release in motion starts a fling, and Chromium drops the click of the tap that ends a fling. */
@@ -11,18 +13,23 @@ export interface Point {
   readonly y: number;
 }
 
-export interface ActiveTouch {
+interface ActiveTouch {
   moveBy(offset: Point): Promise<void>;
   release(): Promise<void>;
 }
 
-export async function getCenterPoint(locator: Locator): Promise<Point> {
+export async function getBoundingBox(locator: Locator): Promise<Box> {
+  // This also waits until the element has stopped moving.
   await locator.scrollIntoViewIfNeeded();
   const box = await locator.boundingBox();
   if (box === null) {
     throw new Error(`${locator} has no bounding box because it is not visible.`);
   }
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  return box;
+}
+
+export async function getCenterPoint(locator: Locator): Promise<Point> {
+  return getBoxCenter(await getBoundingBox(locator));
 }
 
 /** Starts a touch through the DevTools protocol, because Playwright's touchscreen can only tap. */
@@ -44,12 +51,6 @@ export async function startTouch(page: Page, startPoint: Point): Promise<ActiveT
       await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     },
   };
-}
-
-/** Taps the screen at the element's centre, whichever element receives touches there. */
-export async function tapCenter(locator: Locator): Promise<void> {
-  const { x, y } = await getCenterPoint(locator);
-  await locator.page().touchscreen.tap(x, y);
 }
 
 export async function swipeElement(locator: Locator, offset: Point): Promise<void> {

@@ -23,7 +23,7 @@ describe('WebViewPreview', () => {
     ['about:blank', true],
     ['https://example.com', false],
     ['tel:4746', false],
-  ])('answers a load request for %s with %s', (url, expected) => {
+  ])('for a load request to %s returns %s', (url, expected) => {
     const webView = renderWebView();
 
     expect(webView.props.onShouldStartLoadWithRequest({ url })).toBe(expected);

@@ -22,7 +22,7 @@ describe('createPdfFileName', () => {
     expect(createPdfFileName('🦷'.repeat(60))).toBe(`${'🦷'.repeat(60)}.pdf`);
   });
 
-  it('leaves room for a copy number within 255 bytes', () => {
+  it('reserves space for a copy number within 255 bytes', () => {
     expect(Buffer.byteLength(createPdfFileName('🦷'.repeat(100)))).toBe(244);
   });
 

@@ -56,7 +56,7 @@ describe.each(WRITE_SCENARIOS)('$operation on a full disk', (scenario) => {
     expect(result).toHaveProperty('error.cause.code', 'SQLITE_FULL');
   });
 
-  it('leaves the stored case whole, for this connection and a new one', async () => {
+  it('leaves the stored case unchanged, for this connection and a new one', async () => {
     const { database, databasePath, storedCase } = await runFailingWrite();
 
     expect(await loadStoredCase(database, storedCase.id)).toEqual(storedCase);

@@ -27,7 +27,7 @@ async function readDefinitionsAfterOpening(databasePath: string): Promise<unknow
 }
 
 describe('a schema version 1 database', () => {
-  it('keeps its case whole', async () => {
+  it('preserves every field of its case', async () => {
     const database = openTestDatabase(createVersion1File());
 
     expect(await loadStoredCase(database, 'fixtureCase00001')).toEqual({

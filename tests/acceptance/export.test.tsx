@@ -1,9 +1,5 @@
-import {
-  CLASS_I_MISSING_TEETH,
-  createFirstCase,
-  pressControl,
-  tapTeeth,
-} from '../helpers/designer';
+import { pressControl } from '../helpers';
+import { CLASS_I_MISSING_TEETH, createFirstCase, tapTeeth } from '../helpers/designer';
 
 it('acceptance check 9: the PDF has the chart, labels, legend and disclaimer, and is shared', async () => {
   const { services } = await createFirstCase('Mandibular');

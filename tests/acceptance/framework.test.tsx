@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, longPressTooth } from '../helpers';
+import { advanceTime, longPressTooth, pressControl } from '../helpers';
 import {
   AUTOSAVE_DELAY_MS,
   CLASS_I_MISSING_TEETH,
   createFirstCase,
   getToothElement,
   openListedCase,
-  pressControl,
   tapTeeth,
 } from '../helpers/designer';
 

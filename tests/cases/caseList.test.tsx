@@ -85,7 +85,7 @@ describe('search', () => {
     expect(getListedNames()).toEqual([name]);
   });
 
-  it('says when no case matches', async () => {
+  it('shows the no-results state when no case matches', async () => {
     await renderCaseList('Exam');
 
     await typeQuery('%');

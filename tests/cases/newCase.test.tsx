@@ -57,7 +57,7 @@ describe('New case sheet', () => {
     expect(await listStoredNames(app.services.database)).toEqual(['Exam']);
   });
 
-  it('closes without a question while the name is empty', async () => {
+  it('closes without confirmation while the name is empty', async () => {
     await openSheetWithName('');
 
     await pressButton('Close');

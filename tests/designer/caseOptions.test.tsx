@@ -1,7 +1,8 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { pressControl } from '../helpers';
 import { buildAddEdit, buildDesign } from '../helpers/designBuilders';
-import { CLASS_I_MISSING_TEETH, pressControl, renderDesigner } from '../helpers/designer';
+import { CLASS_I_MISSING_TEETH, renderDesigner } from '../helpers/designer';
 
 async function openCaseOptions(design = buildDesign({ missing: CLASS_I_MISSING_TEETH })) {
   await renderDesigner(design);

@@ -1,20 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
-import { longPressTooth, tapTooth } from '../helpers';
+import { longPressTooth, pressControl, tapTooth } from '../helpers';
 import { buildDesign } from '../helpers/designBuilders';
-import {
-  CLASS_I_MISSING_TEETH,
-  getToothState,
-  pressControl,
-  renderDesigner,
-} from '../helpers/designer';
+import { CLASS_I_MISSING_TEETH, getToothState, renderDesigner } from '../helpers/designer';
 
 const DESIGN = buildDesign({ missing: CLASS_I_MISSING_TEETH, undercuts: { 35: 'MB' } });
 
-it('opens on a long press and names the alternatives', async () => {
+it('opens on a long press', async () => {
   await renderDesigner(DESIGN);
   await longPressTooth(35, 'buccal');
+
   expect(screen.getByText('RPI · Best choice')).toBeOnTheScreen();
+});
+
+it('names the acceptable alternatives', async () => {
+  await renderDesigner(DESIGN);
+  await longPressTooth(35, 'buccal');
+
   expect(screen.getByText('Also acceptable: Combination, RPA and I-bar.')).toBeOnTheScreen();
 });
 
@@ -32,7 +34,7 @@ it('moves a rest to the other surface', async () => {
   expect(screen.getByRole('heading', { name: 'Distal rest on 35' })).toBeOnTheScreen();
 });
 
-it('follows an undo while it is open', async () => {
+it('updates after an undo while it is open', async () => {
   await renderDesigner(DESIGN);
   await longPressTooth(35, 'buccal');
   await pressControl('radio', 'RPA, Acceptable');

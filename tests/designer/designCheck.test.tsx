@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Design } from '../../src/domain';
+import { pressControl } from '../helpers';
 import {
   buildAddEdit,
   buildBlankDesign,
@@ -12,7 +13,6 @@ import {
   CLASS_I_MISSING_TEETH,
   getToothElement,
   getToothState,
-  pressControl,
   renderDesigner,
 } from '../helpers/designer';
 

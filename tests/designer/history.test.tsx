@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { tapTooth } from '../helpers';
+import { pressControl, tapTooth } from '../helpers';
 import { buildAddEdit, buildDesign } from '../helpers/designBuilders';
-import { getToothElement, getToothState, pressControl, renderDesigner } from '../helpers/designer';
+import { getToothElement, getToothState, renderDesigner } from '../helpers/designer';
 
 async function undoToothRemoval() {
   await renderDesigner(buildDesign({ missing: [36] }, buildAddEdit('rest', 'cingulum', 43)));

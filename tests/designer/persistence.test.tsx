@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, fillDisk, freeDisk, longPressTooth } from '../helpers';
+import { advanceTime, fillDisk, freeDisk, longPressTooth, pressControl } from '../helpers';
 import { buildBlankDesign, buildDesign } from '../helpers/designBuilders';
 import {
   AUTOSAVE_DELAY_MS,
   CLASS_I_MISSING_TEETH,
   getToothState,
   openListedCase,
-  pressControl,
   renderDesigner,
 } from '../helpers/designer';
 
@@ -20,18 +19,27 @@ async function generateOnFullDisk() {
   return app;
 }
 
-it('keeps a deletion as a manual edit after a restart', async () => {
+async function restartAfterDeletion() {
   const app = await renderDesigner(buildDesign({ missing: CLASS_I_MISSING_TEETH }));
   await longPressTooth(43, 'cingulum');
   await pressControl('button', 'Delete');
   await advanceTime(AUTOSAVE_DELAY_MS);
   await screen.findByText('Mandibular · Saved');
-
   await app.restartApp();
   await openListedCase();
+}
+
+it('keeps a deletion after a restart', async () => {
+  await restartAfterDeletion();
 
   expect(getToothState(43)).toBe('present');
+});
+
+it('treats a deletion as a manual edit after a restart', async () => {
+  await restartAfterDeletion();
+
   await pressControl('button', 'Auto framework');
+
   expect(await screen.findByText('Replace your edits?')).toBeOnTheScreen();
 });
 
@@ -45,7 +53,7 @@ it('keeps an unsaved draft and its Retry after leaving and returning', async () 
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
-it('saves the draft on Retry once there is room', async () => {
+it('saves the draft on Retry once the disk has space', async () => {
   const app = await generateOnFullDisk();
   await freeDisk(app.services.database);
 

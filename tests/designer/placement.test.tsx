@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { tapTooth } from '../helpers';
+import { pressControl, tapTooth } from '../helpers';
 import { buildBlankDesign, buildDesign } from '../helpers/designBuilders';
-import { getToothState, pressControl, renderDesigner } from '../helpers/designer';
+import { getToothState, renderDesigner } from '../helpers/designer';
 
 const BLANK_DESIGN = buildBlankDesign({ missing: [35, 36] });
 
@@ -35,11 +35,19 @@ it("opens the editor when the tool's component is already on the tooth", async (
   expect(screen.getByRole('heading', { name: 'Meshwork over 35–36' })).toBeOnTheScreen();
 });
 
-it('refuses a clasp on a missing tooth and adds no undo step', async () => {
+it('refuses a clasp on a missing tooth', async () => {
   await renderDesigner(BLANK_DESIGN);
   await pressControl('radio', 'Clasp');
   await tapTooth(36);
+
   expect(screen.getByText('36 is missing. Only meshwork goes over a space.')).toBeOnTheScreen();
+});
+
+it('adds no undo step for a refused placement', async () => {
+  await renderDesigner(BLANK_DESIGN);
+  await pressControl('radio', 'Clasp');
+  await tapTooth(36);
+
   expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });
 

@@ -1,11 +1,10 @@
 import { createDesign } from '../../src/domain';
-import { recordAnnouncements } from '../helpers';
+import { pressControl, recordAnnouncements } from '../helpers';
 import { buildAddEdit, buildBlankDesign, buildDesign } from '../helpers/designBuilders';
 import {
   getToothElement,
   getToothState,
   performToothAction,
-  pressControl,
   renderDesigner,
 } from '../helpers/designer';
 

@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createDesign } from '../../src/domain';
-import { tapArchCenter, tapTooth } from '../helpers';
+import { pressControl, tapArchCenter, tapTooth } from '../helpers';
 import { buildAddEdit, buildBlankDesign, buildDesign } from '../helpers/designBuilders';
-import {
-  CLASS_I_MISSING_TEETH,
-  getToothState,
-  pressControl,
-  renderDesigner,
-} from '../helpers/designer';
+import { CLASS_I_MISSING_TEETH, getToothState, renderDesigner } from '../helpers/designer';
 
 const EDITED_DESIGN = buildDesign({ missing: [36] }, buildAddEdit('rest', 'cingulum', 43));
 
@@ -25,7 +20,7 @@ describe('Teeth tool', () => {
     expect(screen.getByText('16 of 16 teeth present')).toBeOnTheScreen();
   });
 
-  it('reports what a removed tooth takes from an edited design', async () => {
+  it('reports the components removed with a tooth of an edited design', async () => {
     await renderDesigner(EDITED_DESIGN);
     await tapTooth(43);
     expect(screen.getByText('Removed the minor connector and rest on 43.')).toBeOnTheScreen();
@@ -61,13 +56,13 @@ describe('Kennedy panel', () => {
 });
 
 describe('Auto framework', () => {
-  it('explains itself when no tooth is missing', async () => {
+  it('shows a hint when no tooth is missing', async () => {
     await renderDesigner(createDesign('mandibular'));
     await pressControl('button', 'Auto framework');
     expect(screen.getByText(/^Mark the teeth to replace first/)).toBeOnTheScreen();
   });
 
-  it('follows a change to the teeth', async () => {
+  it('regenerates after a change to the teeth', async () => {
     await renderDesigner(buildDesign({ missing: [36] }));
     await tapTooth(35);
     expect(getToothState(34)).toBe('present, Akers, Distal rest, Distal minor connector');

@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { longPressTooth, tapTooth } from '../helpers';
+import { longPressTooth, pressControl, tapTooth } from '../helpers';
 import { buildAddEdit, buildBlankDesign, buildDesign } from '../helpers/designBuilders';
-import {
-  CLASS_I_MISSING_TEETH,
-  getToothState,
-  pressControl,
-  renderDesigner,
-} from '../helpers/designer';
+import { CLASS_I_MISSING_TEETH, getToothState, renderDesigner } from '../helpers/designer';
 
 const SURVEYED_DESIGN = buildBlankDesign({ missing: [36], undercuts: { 35: ['MB', 0.5] } });
 

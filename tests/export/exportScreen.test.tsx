@@ -104,13 +104,21 @@ describe('Save to files', () => {
 });
 
 describe('a pending export', () => {
-  it('marks its button as busy and disables the other', async () => {
+  it('marks its button as busy', async () => {
     const { pdf } = await renderExportScreen();
     pdf.suspendCalls();
 
     await pressButton('Share');
 
     expect(screen.getByRole('button', { name: 'Share' })).toBeBusy();
+  });
+
+  it('disables the other button', async () => {
+    const { pdf } = await renderExportScreen();
+    pdf.suspendCalls();
+
+    await pressButton('Share');
+
     expect(screen.getByRole('button', { name: 'Save to files' })).toBeDisabled();
   });
 

@@ -77,7 +77,7 @@ describe('Back', () => {
     expect(screen.getByRole('button', { name: 'Next' })).toBeOnTheScreen();
   });
 
-  it('retraces links that lead to a page already in the stack', async () => {
+  it('returns to the previous page after a link to a page already in the stack', async () => {
     const app = await renderGuide('/classes');
     await pressButton('Applegate’s rules');
     await pressButton('Kennedy classes');

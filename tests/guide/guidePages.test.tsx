@@ -3,16 +3,12 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import type { Notation } from '../../src/domain';
-import { advanceTime, recordAnnouncements, renderApp } from '../helpers';
+import { advanceTime, recordAnnouncements, renderApp, selectOption } from '../helpers';
 
 const ANIMATION_DURATION_MS = 400;
 
 function renderPage(path: string, notation: Notation = 'FDI') {
   return renderApp({ disclaimerAccepted: true, notation, initialUrl: `/guide/${path}` });
-}
-
-async function selectOption(name: string) {
-  await fireEventAsync.press(screen.getByRole('radio', { name }));
 }
 
 async function enableIndirectRetainer() {

@@ -60,7 +60,7 @@ function createToothArbitrary(position: number, missingPercent: number) {
 }
 
 /** Any dentition, with undercuts, molar options and clinical conditions. */
-export const dentitionArbitrary: fc.Arbitrary<Dentition> = fc.noBias(
+const dentitionArbitrary: fc.Arbitrary<Dentition> = fc.noBias(
   fc.constantFrom(15, 30, 50, 80).chain((missingPercent) =>
     fc.record(
       {

@@ -2,13 +2,13 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { pressButton } from './controls';
 import { advanceTime } from './deviceEvents';
 import { renderApp, type RenderedApp } from './renderApp';
 import { buildCase, storeNumberedCases } from './storedCases';
 import { createTestServices } from './testServices';
 
 const MENU_LABEL_PREFIX = 'Options for ';
-const SHEET_TRANSITION_MS = 300;
 
 /** Renders the Cases tab with one stored case for each name, listed in the given order. */
 export function renderCaseList(...names: string[]): Promise<RenderedApp> {
@@ -28,11 +28,6 @@ export function getListedNames(): string[] {
     .queryAllByLabelText(MENU_LABEL_PREFIX, { exact: false })
     .map(({ props }) => props.accessibilityLabel.slice(MENU_LABEL_PREFIX.length))
     .sort();
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(screen.getByRole('button', { name }));
-  await advanceTime(SHEET_TRANSITION_MS);
 }
 
 export async function selectCaseAction(caseName: string, action: string): Promise<void> {

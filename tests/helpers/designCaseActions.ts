@@ -1,30 +1,25 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
-
 import { tapTooth } from './chartGestures';
+import { selectOption } from './controls';
 import { DESIGN_CASE_SEED, type Placement } from './designCaseFixtures';
 import { pressAndSettle, renderPractice } from './practiceActions';
 import type { RenderedApp } from './renderApp';
 
-async function selectRadio(name: string): Promise<void> {
-  await fireEventAsync.press(screen.getByRole('radio', { name }));
-}
-
 /** Opens the case of `DESIGN_CASE_SEED` when `caseOption` is "Random". */
 export async function startDesignCase(caseOption = 'Random'): Promise<RenderedApp> {
   const app = await renderPractice('design-case', { seed: DESIGN_CASE_SEED });
-  await selectRadio(caseOption);
+  await selectOption(caseOption);
   await pressAndSettle('Start');
   return app;
 }
 
 export async function classifyCase(classOption: string): Promise<void> {
-  await selectRadio(classOption);
+  await selectOption(classOption);
   await pressAndSettle('Continue to design');
 }
 
 export async function applyPlacements(placements: readonly Placement[]): Promise<void> {
   for (const { options, fdiNumbers } of placements) {
-    for (const option of options) await selectRadio(option);
+    for (const option of options) await selectOption(option);
     for (const fdiNumber of fdiNumbers) await tapTooth(fdiNumber, 'mesial');
   }
 }

@@ -2,15 +2,12 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { Design } from '../../src/domain';
 import { CHART_TEST_ID } from './chartPoints';
+import { pressControl } from './controls';
 import { renderApp, tapTooth } from './index';
 
 export const CASE_NAME = 'Clinic seminar 4';
 export const CLASS_I_MISSING_TEETH = [36, 37, 46, 47];
 export const AUTOSAVE_DELAY_MS = 1000;
-
-export async function pressControl(role: 'button' | 'radio' | 'switch', name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
-}
 
 export async function tapTeeth(fdiNumbers: number[]) {
   for (const fdiNumber of fdiNumbers) await tapTooth(fdiNumber);

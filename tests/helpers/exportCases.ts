@@ -15,7 +15,7 @@ export const SPECIAL_CASE_NAMES = [
 
 export const LONGEST_CASE_NAME = 'Removable prosthodontics practical, Wednesday group, case 12';
 
-export function buildCase(design: Design, name = 'Clinic seminar 4'): DentalCase {
+export function buildExportCase(design: Design, name = 'Clinic seminar 4'): DentalCase {
   return { id: 'case-1', name, createdAt: EDITED_AT, updatedAt: EDITED_AT, design };
 }
 

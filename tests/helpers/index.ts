@@ -5,6 +5,7 @@ export * from './announcements';
 export * from './chartGestures';
 export * from './caseList';
 export { allowConsoleError } from './consoleErrors';
+export * from './controls';
 export * from './databaseFaults';
 export * from './deviceEvents';
 export * from './practiceActions';

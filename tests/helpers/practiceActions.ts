@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import type { InitialData } from '../../dev/initialData';
 import type { PracticeItem } from '../../src/domain';
+import { pressButton } from './controls';
 import { advanceTime } from './deviceEvents';
 import { listAnswerControls, type Outcome } from './practiceAnswers';
 import { renderApp, type RenderedApp } from './renderApp';
@@ -28,8 +29,7 @@ export async function renderPractice(
 }
 
 export async function pressAndSettle(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(screen.getByRole('button', { name }));
-  await advanceTime(SETTLE_DURATION_MS);
+  await pressButton(name, SETTLE_DURATION_MS);
 }
 
 /** Reaches the Practice tab from a fresh install. */

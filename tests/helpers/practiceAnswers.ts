@@ -12,7 +12,7 @@ import {
 
 export type Outcome = 'correct' | 'wrong';
 
-export interface Control {
+interface Control {
   readonly role: 'button' | 'radio';
   readonly name: string;
 }

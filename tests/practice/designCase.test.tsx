@@ -27,10 +27,15 @@ describe('Design a Case', () => {
     expect(screen.getByLabelText('Score: 12 of 12')).toBeOnTheScreen();
   });
 
-  it('states the clinical notes and the undercuts as text', async () => {
+  it('shows the clinical notes', async () => {
     await startDesignCase();
 
     expect(screen.getByText('Shallow buccal vestibule')).toBeOnTheScreen();
+  });
+
+  it('lists the undercuts as text', async () => {
+    await startDesignCase();
+
     expect(screen.getAllByText('Mesiobuccal')).toHaveLength(2);
   });
 
@@ -95,7 +100,7 @@ describe('Design a Case', () => {
     expect(queryMeshworkTooth()).toBeOnTheScreen();
   });
 
-  it('asks before leaving a design', async () => {
+  it('requests confirmation before leaving a design', async () => {
     await renderDesignStep([MESHWORK]);
 
     await pressSystemBack();
@@ -103,7 +108,7 @@ describe('Design a Case', () => {
     expect(await screen.findByText('Leave this case?')).toBeOnTheScreen();
   });
 
-  it('leaves a blank chart without asking', async () => {
+  it('leaves a blank chart without confirmation', async () => {
     const app = await renderDesignStep([]);
 
     await pressAndSettle('Close');

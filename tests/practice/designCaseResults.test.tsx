@@ -163,7 +163,7 @@ describe('Design a Case: saving', () => {
     expect(screen.getByText(/^The case could not be saved/)).toBeOnTheScreen();
   });
 
-  it('saves the design once there is room after a failed save', async () => {
+  it('saves the design once the disk has space after a failed save', async () => {
     const app = await renderResultsStep([MESHWORK]);
     await fillDisk(app.services.database);
     await pressAndSettle('Save as a case');
@@ -174,7 +174,7 @@ describe('Design a Case: saving', () => {
     expect(await listStoredNames(app.services.database)).toEqual([CASE_NAME]);
   });
 
-  it('leaves a saved design without asking', async () => {
+  it('leaves a saved design without confirmation', async () => {
     const app = await renderResultsStep([MESHWORK]);
     await pressAndSettle('Save as a case');
 

@@ -22,7 +22,7 @@ async function startScoringRound() {
 }
 
 describe('leaving a round', () => {
-  it('asks first on the system back action', async () => {
+  it('requests confirmation on the system back action', async () => {
     const app = await renderPractice('which-clasp');
 
     await pressSystemBack();

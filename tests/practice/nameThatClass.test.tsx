@@ -1,7 +1,7 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { generateClassRound, type ClassItem } from '../../src/domain';
-import { findSeededRound, pressAndSettle, renderPractice } from '../helpers';
+import { findSeededRound, pressAndSettle, renderPractice, selectOption } from '../helpers';
 
 async function startRoundWith(expected: ClassItem['correctAnswer']) {
   const { seed } = findSeededRound(
@@ -14,14 +14,10 @@ async function startRoundWith(expected: ClassItem['correctAnswer']) {
   await pressAndSettle('Start');
 }
 
-function selectClass(name: string) {
-  return fireEventAsync.press(screen.getByRole('radio', { name }));
-}
-
 describe('Name That Class', () => {
   it('does not score the right class with the wrong modification count', async () => {
     await startRoundWith({ kennedyClass: 'II', modificationCount: 1 });
-    await selectClass('Class II');
+    await selectOption('Class II');
 
     await pressAndSettle('Submit');
 
@@ -32,7 +28,7 @@ describe('Name That Class', () => {
   it('disables the stepper for Class IV', async () => {
     await startRoundWith({ kennedyClass: 'IV', modificationCount: 0 });
 
-    await selectClass('Class IV');
+    await selectOption('Class IV');
 
     expect(screen.getByRole('button', { name: 'Increase modifications' })).toBeDisabled();
   });
@@ -40,7 +36,7 @@ describe('Name That Class', () => {
   it('scores Class IV although the stepper was raised before it was selected', async () => {
     await startRoundWith({ kennedyClass: 'IV', modificationCount: 0 });
     await pressAndSettle('Increase modifications');
-    await selectClass('Class IV');
+    await selectOption('Class IV');
 
     await pressAndSettle('Submit');
 
@@ -49,7 +45,7 @@ describe('Name That Class', () => {
 
   it('disables Submit until a class is selected for the next arch', async () => {
     await startRoundWith({ kennedyClass: 'IV', modificationCount: 0 });
-    await selectClass('Class IV');
+    await selectOption('Class IV');
 
     await pressAndSettle('Submit');
 

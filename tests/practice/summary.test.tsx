@@ -46,7 +46,7 @@ describe('round summary', () => {
     expect(screen.getByText(/crosses the midline/)).toBeOnTheScreen();
   });
 
-  it('shows the earlier best when the round does not beat it', async () => {
+  it('shows the earlier best when the round does not exceed it', async () => {
     await expireTimeLimit(await answerTwoItems({ rounds: [{ mode: 'nameClass', score: 1 }] }));
 
     expect(screen.getByText('Your best: 1')).toBeOnTheScreen();
@@ -64,7 +64,7 @@ describe('round summary', () => {
     expect(await listStoredNames(app.services.database)).toEqual(['Practice: Class IV']);
   });
 
-  it('says so when the case for the Designer cannot be saved', async () => {
+  it('shows an error when the case for the Designer cannot be saved', async () => {
     const app = await answerTwoItems();
     await expireTimeLimit(app);
     await fillDisk(app.services.database);
@@ -84,7 +84,7 @@ describe('round summary', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/^This result could not be saved/);
   });
 
-  it('saves the score on Retry once there is room', async () => {
+  it('saves the score on Retry once the disk has space', async () => {
     const app = await answerTwoItems();
     await fillDisk(app.services.database);
     await expireTimeLimit(app);

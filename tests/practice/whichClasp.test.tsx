@@ -26,12 +26,19 @@ describe('Which Clasp?', () => {
     expect(screen.getByRole('img', { name: /RPI on/ })).toBeOnTheScreen();
   });
 
-  it('marks the right option and says why the chosen one fails', async () => {
+  it('marks the correct option after a wrong answer', async () => {
     await renderPractice('which-clasp', { seed });
 
     await pressAndSettle('Akers');
 
     expect(screen.getByLabelText('RPI, correct answer')).toBeOnTheScreen();
+  });
+
+  it('explains why the selected option is wrong', async () => {
+    await renderPractice('which-clasp', { seed });
+
+    await pressAndSettle('Akers');
+
     expect(screen.getByText(/^Why not Akers\? When the free-end saddle sinks/)).toBeOnTheScreen();
   });
 

@@ -1,25 +1,20 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createDesign, PRACTICE_TOPICS } from '../../src/domain';
+import { createDesign } from '../../src/domain';
 import {
   listCaseSummaries,
   listScores,
   listTopicHistories,
-  recordRound,
-  recordTopicResults,
   type Database,
 } from '../../src/storage';
-import { advanceTime, createTestServices, renderApp } from '../helpers';
+import { pressButton, renderApp } from '../helpers';
 import { fillDisk, freeDisk } from '../helpers/databaseFaults';
 
 /** Opens Settings with one case, one score and one topic stored. */
 async function renderSettingsWithData(): Promise<Database> {
-  jest.useRealTimers();
-  const services = createTestServices();
-  await recordRound(services.database, { mode: 'nameClass', score: 7, playedAt: 0 });
-  await recordTopicResults(services.database, [{ topic: PRACTICE_TOPICS[0], correct: false }]);
-  await renderApp({
-    services,
+  const { services } = await renderApp({
+    rounds: [{ mode: 'nameClass', score: 7 }],
+    topicResults: [{ topic: 'classification', correct: false }],
     disclaimerAccepted: true,
     cases: [{ name: 'Seminar 4', design: createDesign('maxillary') }],
     initialUrl: '/settings',
@@ -33,11 +28,6 @@ async function countRecords(database: Database): Promise<Record<string, number>>
     scores: (await listScores(database))._unsafeUnwrap().length,
     topics: (await listTopicHistories(database))._unsafeUnwrap().length,
   };
-}
-
-async function pressButton(name: string): Promise<void> {
-  await fireEventAsync.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
 }
 
 describe.each([

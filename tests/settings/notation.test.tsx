@@ -1,6 +1,6 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp, type RenderedApp } from '../helpers';
+import { advanceTime, pressButton, renderApp, selectOption, type RenderedApp } from '../helpers';
 import { fillDisk, freeDisk } from '../helpers/databaseFaults';
 
 function renderSettings(): Promise<RenderedApp> {
@@ -8,7 +8,7 @@ function renderSettings(): Promise<RenderedApp> {
 }
 
 async function selectNotation(name: string): Promise<void> {
-  await fireEventAsync.press(screen.getByRole('radio', { name }));
+  await selectOption(name);
   await advanceTime(0);
 }
 
@@ -50,8 +50,7 @@ describe('tooth notation', () => {
     await selectNotation('Palmer');
     await freeDisk(app.services.database);
 
-    await fireEventAsync.press(screen.getByRole('button', { name: 'Retry' }));
-    await advanceTime(0);
+    await pressButton('Retry');
 
     await app.restartApp('/settings');
     expect(screen.getByRole('radio', { name: 'Palmer' })).toBeChecked();

@@ -1,12 +1,7 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp } from '../helpers';
+import { pressButton, renderApp } from '../helpers';
 import { fillDisk } from '../helpers/databaseFaults';
-
-async function acceptDisclaimer(): Promise<void> {
-  await fireEventAsync.press(screen.getByRole('button', { name: 'I understand' }));
-  await advanceTime(0);
-}
 
 describe('disclaimer guard', () => {
   it.each(['/settings', '/case/abc', '/unknown/route'])(
@@ -21,14 +16,14 @@ describe('disclaimer guard', () => {
   it('opens the deep link after acceptance', async () => {
     await renderApp({ initialUrl: '/settings' });
 
-    await acceptDisclaimer();
+    await pressButton('I understand');
 
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });
 
   it('does not show an accepted disclaimer after a restart', async () => {
     const app = await renderApp();
-    await acceptDisclaimer();
+    await pressButton('I understand');
 
     await app.restartApp();
 
@@ -39,7 +34,7 @@ describe('disclaimer guard', () => {
     const app = await renderApp();
     await fillDisk(app.services.database);
 
-    await acceptDisclaimer();
+    await pressButton('I understand');
 
     expect(screen.getByRole('heading', { name: 'Cases' })).toBeOnTheScreen();
     expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);

@@ -6,9 +6,9 @@ import { createDesign, getTooth, updateTeeth } from '../../src/domain';
 import { useCaseDraft } from '../../src/features/cases';
 import { Button, LoadingState, SwitchRow } from '../../src/ui';
 import {
-  advanceTime,
   allowConsoleError,
   createTestServices,
+  pressButton,
   renderApp,
   type RenderedApp,
 } from '../helpers';
@@ -46,11 +46,6 @@ function renderThrowingEditor(route = 'editor'): Promise<RenderedApp> {
     extraRoutes: { [route]: ThrowingEditor },
     initialUrl: ([caseId]) => `/editor?caseId=${caseId}`,
   });
-}
-
-async function pressButton(name: string): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
 }
 
 describe('render error', () => {

@@ -42,7 +42,7 @@ describe.each([
   });
 });
 
-it('says why a clasp is unsuitable', () => {
+it('returns the reason why a clasp is unsuitable', () => {
   const rpi = assessClasps(35, 'DB').find(({ component }) => component.detail === 'rpi');
 
   expect(rpi.reason).toBe(

@@ -71,7 +71,7 @@ describe('2,000 Which Clasp? items', () => {
     expect(new Set(severities)).toEqual(new Set(['error']));
   });
 
-  it('say why each distractor fails', () => {
+  it('have an objection for each distractor', () => {
     const objections = distinctItems.flatMap((item) =>
       listDistractors(item).map((answer) => explainAnswer({ ...item, answer }, 'FDI').objection),
     );

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import { longPressTooth, renderApp, tapTooth } from '../../../tests/helpers';
+import { longPressTooth, pressControl, renderApp, tapTooth } from '../../../tests/helpers';
 import { buildBlankDesign } from '../../../tests/helpers/designBuilders';
-import { getToothState, pressControl } from '../../../tests/helpers/designer';
+import { getToothState } from '../../../tests/helpers/designer';
 import { DesignEditor } from './DesignEditor';
 
 function UnsavedEditor() {
@@ -32,10 +32,15 @@ describe('DesignEditor', () => {
     );
   });
 
-  it('offers neither the Teeth tool nor the undercut editor', async () => {
+  it('does not open the undercut editor on a long press', async () => {
     await renderUnsavedEditor();
     await longPressTooth(35);
+
     expect(screen.getByText('There is no component here to edit.')).toBeOnTheScreen();
+  });
+
+  it('does not offer the Teeth tool', async () => {
+    await renderUnsavedEditor();
     expect(screen.queryByRole('radio', { name: 'Teeth' })).toBeNull();
   });
 

@@ -34,13 +34,21 @@ describe('useToast', () => {
     expect(screen.getByRole('alert')).toBeOnTheScreen();
   });
 
-  it('runs its action and hides', () => {
+  it('runs its action on a press', () => {
     const onPress = jest.fn();
     showToasts({ message: 'Clasp removed.', action: { label: 'Undo', onPress } });
 
     fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
 
     expect(onPress).toHaveBeenCalledTimes(1);
+  });
+
+  it('hides after its action is pressed', () => {
+    const onPress = jest.fn();
+    showToasts({ message: 'Clasp removed.', action: { label: 'Undo', onPress } });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
     expect(screen.queryByRole('alert')).toBeNull();
   });
 });

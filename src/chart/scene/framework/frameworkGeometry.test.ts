@@ -15,8 +15,7 @@ import {
   createComponent,
   findMajorConnector,
   generateDesign,
-  MAJOR_CONNECTOR_TABLE,
-  MAJOR_CONNECTOR_TYPES,
+  listArchMajorConnectors,
   TOOTH_POSITIONS,
   type Design,
   type Point,
@@ -37,9 +36,7 @@ const generatedDesignArbitrary = classifiableDentitionArbitrary.map(generateDesi
 const connectedDesignArbitrary = fc
   .tuple(editedDesignArbitrary, fc.nat())
   .map(([design, index]): Design => {
-    const types = MAJOR_CONNECTOR_TYPES.filter(
-      (type) => MAJOR_CONNECTOR_TABLE[type].arch === design.dentition.arch,
-    );
+    const types = listArchMajorConnectors(design.dentition.arch);
     const connector = createComponent('majorConnector', [], types[index % types.length], 'manual');
     return {
       ...design,

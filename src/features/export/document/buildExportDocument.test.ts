@@ -6,7 +6,7 @@ import {
   editDesign,
 } from '../../../../tests/helpers/designBuilders';
 import {
-  buildCase,
+  buildExportCase,
   CROWDED_DESIGN,
   DESIGN_WITH_FINDINGS,
   USUAL_DESIGN,
@@ -15,7 +15,7 @@ import { createDesign, type Design, type Notation } from '../../../domain';
 import { buildExportDocument } from './buildExportDocument';
 
 function buildHtml(design: Design, notation: Notation = 'FDI') {
-  return buildExportDocument(buildCase(design), notation).html;
+  return buildExportDocument(buildExportCase(design), notation).html;
 }
 
 /** Returns the text of the first `tagName` element, with one space in place of each run of tags. */
@@ -58,7 +58,7 @@ describe('content', () => {
   });
 
   it('escapes markup in the case name', () => {
-    const { html } = buildExportDocument(buildCase(USUAL_DESIGN, '</title><i>A</i>'), 'FDI');
+    const { html } = buildExportDocument(buildExportCase(USUAL_DESIGN, '</title><i>A</i>'), 'FDI');
 
     expect(html).not.toContain('<i>');
   });
@@ -125,7 +125,7 @@ describe('page count', () => {
     ['Class III, modification 2', [16, 11, 21, 26]],
     ['Class IV', [12, 11, 21, 22]],
   ])('fits %s on one page with a finding on every clasp', (_kennedyLabel, missing) => {
-    expect(buildExportDocument(buildCase(buildDesign({ missing })), 'FDI').pageCount).toBe(1);
+    expect(buildExportDocument(buildExportCase(buildDesign({ missing })), 'FDI').pageCount).toBe(1);
   });
 
   it('numbers the pages of a long document', () => {
