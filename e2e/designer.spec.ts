@@ -5,22 +5,20 @@ import { lightPalette } from '../src/ui/tokens';
 import { CHART_TEST_ID } from '../tests/helpers/chartPoints';
 import { buildDesign } from '../tests/helpers/designBuilders';
 import {
+  createFirstCase,
   expect,
   getCenterPoint,
+  launchDesigner,
   longPressTooth,
+  openListedCase,
   restartApp,
+  tapButton,
+  tapOption,
   tapTeeth,
   tapTooth,
   test,
   type Point,
 } from './helpers';
-import {
-  createFirstCase,
-  launchDesigner,
-  openListedCase,
-  tapButton,
-  tapOption,
-} from './helpers/designer';
 import { VIEWPORTS } from './helpers/previewConfig';
 
 /** Half the width of a premolar on the phone viewport. */

@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { expect, tapTeeth, test } from './helpers';
-import { createFirstCase, tapButton } from './helpers/designer';
+import { createFirstCase, expect, tapButton, tapTeeth, test } from './helpers';
 
 test('acceptance check 9: Export shows the chart, labels, legend and disclaimer, and shares them', async ({
   page,

@@ -5,8 +5,16 @@ import {
   buildDesign,
   buildRemoveEdit,
 } from '../../tests/helpers/designBuilders';
-import { longPressTooth, setFaults, tapArchCenter, tapTooth, test } from '../helpers';
-import { launchDesigner, tapButton, tapOption } from '../helpers/designer';
+import {
+  launchDesigner,
+  longPressTooth,
+  setFaults,
+  tapArchCenter,
+  tapButton,
+  tapOption,
+  tapTooth,
+  test,
+} from '../helpers';
 
 const MAXILLARY_DESIGN = buildDesign({
   missing: [18, 16, 15, 25, 26, 27, 28],

@@ -2,8 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createDesign, type Design } from '../../src/domain';
 import { CROWDED_DESIGN, LONGEST_CASE_NAME, USUAL_DESIGN } from '../../tests/helpers/exportCases';
-import { expect, setFaults, test } from '../helpers';
-import { launchDesigner, tapButton } from '../helpers/designer';
+import { expect, launchDesigner, setFaults, tapButton, test } from '../helpers';
 
 async function launchExportScreen(page: Page, design: Design, name?: string) {
   await launchDesigner(page, design, name);

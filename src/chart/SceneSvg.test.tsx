@@ -1,7 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 
-import type { Box, PathShape } from './scene';
+import type { Box } from './scene';
+import type { PathShape } from './scene/shapes';
 import { SceneSvg } from './SceneSvg';
 
 const VIEW_BOX: Box = { x: 0, y: 0, width: 10, height: 10 };

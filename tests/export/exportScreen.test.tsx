@@ -2,8 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import type { Design, Notation } from '../../src/domain';
-import { renderApp } from '../helpers';
-import { pressButton } from '../helpers/caseList';
+import { pressButton, renderApp } from '../helpers';
 import { CROWDED_DESIGN, USUAL_DESIGN } from '../helpers/exportCases';
 
 async function renderExportScreen(design: Design = USUAL_DESIGN, notation?: Notation) {
