@@ -2,6 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import { test as baseTest, expect, type Page } from '@playwright/test';
 import path from 'node:path';
 
+import { listUndersizedControls } from './controlSizes';
+
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../artifacts/screenshots');
 /** Covers layout callbacks and the release of the pressed state after the last tap. */
 const CAPTURE_DELAY_MS = 250;
@@ -57,6 +59,7 @@ export const test = baseTest.extend<CaptureOptions & Fixtures>({
       await page.waitForTimeout(CAPTURE_DELAY_MS);
       if (captureMode === 'accessibility') {
         expect.soft(await findSeriousViolations(page), `violations on ${name}`).toEqual([]);
+        expect.soft(await listUndersizedControls(page), `small controls on ${name}`).toEqual([]);
       } else {
         await page.screenshot({
           path: path.join(SCREENSHOT_DIRECTORY, project.name, `${name}.png`),
