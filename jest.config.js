@@ -43,7 +43,7 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/tests/setup/guards.ts'],
     },
-    createPhoneProject('ios'),
+    { ...createPhoneProject('ios'), testPathIgnorePatterns: ['\\.android\\.test\\.tsx$'] },
     createPhoneProject('android'),
   ],
 };

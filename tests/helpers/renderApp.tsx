@@ -20,8 +20,10 @@ export interface RenderedApp {
   readonly services: TestServices;
   readonly caseIds: string[];
   getPathname(): string;
+  /** Returns the path of the current route's file, as in `['case', '[id]']`. */
+  getSegments(): string[];
   /** Force-quits the app and launches it again. Only data that is already on disk survives. */
-  restartApp(initialUrl?: string): Promise<RenderedApp>;
+  restartApp(initialUrl?: string, seed?: number): Promise<RenderedApp>;
 }
 
 /** Renders the whole app under Jest's fake timers. Without options, this is a fresh install. */
@@ -35,18 +37,21 @@ export async function renderApp({
   jest.useRealTimers();
   const caseIds = await storeInitialData(services.database, initialData);
   const routes = { appDir: 'src/app', overrides: extraRoutes };
-  const { getPathname } = renderRouter(routes, {
+  const { getPathname, getSegments } = renderRouter(routes, {
     initialUrl: typeof initialUrl === 'string' ? initialUrl : initialUrl(caseIds),
     wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
   });
   await advanceTime(0);
 
-  async function restartApp(restartUrl?: string): Promise<RenderedApp> {
+  async function restartApp(restartUrl?: string, seed?: number): Promise<RenderedApp> {
     // A terminated process runs no effect clean-up, so writes during the unmount must not survive.
     const databasePath = copyDatabaseFile(services.databasePath);
     await screen.unmountAsync();
-    return renderApp({ services: createTestServices({ databasePath }), initialUrl: restartUrl });
+    return renderApp({
+      services: createTestServices({ databasePath, seed }),
+      initialUrl: restartUrl,
+    });
   }
 
-  return { services, caseIds, getPathname, restartApp };
+  return { services, caseIds, getPathname, getSegments, restartApp };
 }
