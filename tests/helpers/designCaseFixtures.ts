@@ -1,22 +1,18 @@
 import { isEqual } from 'es-toolkit/predicate';
 
-import { generateSurveyedCase } from '../../src/domain';
+import { generateSurveyedCase, type Design } from '../../src/domain';
 import { summarizeComponents } from './designBuilders';
-import { createSeededRandom } from './seededRandom';
+import { findSeed } from './seededRandom';
 
-const MAX_SEED = 20_000;
-
-function findDesignCaseSeed(): number {
-  for (let seed = 1; seed <= MAX_SEED; seed++) {
-    const design = generateSurveyedCase(createSeededRandom(seed));
-    const hasExpectedClasps = isEqual(summarizeComponents(design, 'clasp'), ['rpa 44', 'rpa 35']);
-    if (hasExpectedClasps && summarizeComponents(design, 'meshwork').length === 2) return seed;
-  }
-  throw new Error(`no seed in 1..${MAX_SEED} generates the expected case`);
+function isExpectedCase(design: Design): boolean {
+  return (
+    isEqual(summarizeComponents(design, 'clasp'), ['rpa 44', 'rpa 35']) &&
+    summarizeComponents(design, 'meshwork').length === 2
+  );
 }
 
 /** Its first random case is mandibular Class I, missing 45–47 and 36–37, with a shallow vestibule. */
-export const DESIGN_CASE_SEED = findDesignCaseSeed();
+export const DESIGN_CASE_SEED = findSeed((random) => isExpectedCase(generateSurveyedCase(random)));
 
 /** The radio options to select in order, and then the teeth to tap. */
 export interface Placement {

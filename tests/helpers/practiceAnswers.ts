@@ -7,6 +7,7 @@ import {
   type RandomSource,
   type TopicResult,
 } from '../../src/domain';
+import { findSeed } from './seededRandom';
 
 // This module loads in Jest and in Playwright.
 
@@ -47,10 +48,8 @@ export function findSeededRound<Item>(
   generateRound: (random: RandomSource) => Item[],
   predicate: (items: Item[]) => boolean = () => true,
 ): { seed: number; items: Item[] } {
-  for (let seed = 1; ; seed++) {
-    const items = generateRound(createSeededRandom(seed));
-    if (predicate(items)) return { seed, items };
-  }
+  const seed = findSeed((random) => predicate(generateRound(random)));
+  return { seed, items: generateRound(createSeededRandom(seed)) };
 }
 
 export function buildTopicResults(

@@ -31,3 +31,8 @@ export interface Finding {
 export function isRequiredRestFinding({ ruleId, component }: Finding): boolean {
   return ruleId === 'clasp-undercut-mismatch' && component?.type !== 'clasp';
 }
+
+/** Returns the reason, followed by the suggested correction. */
+export function explainFinding({ message, fix }: Finding): string {
+  return `${message} ${fix}`;
+}

@@ -1,3 +1,4 @@
+import { explainFinding } from '../check/findings';
 import { RULE_TABLE } from '../check/ruleTable';
 import type { Notation } from '../dentition/notation';
 import { CLASP_TABLE } from '../framework/claspTable';
@@ -28,8 +29,12 @@ function explainVerdict(item: Answered<ReviewItem>, notation: Notation): AnswerE
   const { design, flawedCase } = item;
   const answerLabel = VERDICT_LABELS[item.answer];
   if (item.correctAnswer === 'return') {
-    const [{ ruleId, message, fix }] = listDesignFindings(design, notation);
-    return { answerLabel, title: RULE_TABLE[ruleId].title, reason: `${message} ${fix}` };
+    const [finding] = listDesignFindings(design, notation);
+    return {
+      answerLabel,
+      title: RULE_TABLE[finding.ruleId].title,
+      reason: explainFinding(finding),
+    };
   }
   const { dentition, components } = design;
   const subject = getComponentLabel(flawedCase.correctComponent);

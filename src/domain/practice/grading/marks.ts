@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit/array';
 
 import { SUITABILITY_LABELS } from '../../check/assessComponent';
-import type { Finding } from '../../check/findings';
+import { explainFinding, type Finding } from '../../check/findings';
 import { RULE_TABLE, type RuleId } from '../../check/ruleTable';
 import type { PracticeTopic } from '../topics';
 
@@ -33,11 +33,11 @@ export interface StageGrade {
 }
 
 export function createFindingRemark(finding: Finding): Remark {
-  const { ruleId, severity, message, fix, toothPosition } = finding;
+  const { ruleId, severity, toothPosition } = finding;
   return {
     mark: severity === 'tip' ? 'acceptable' : 'needsWork',
     title: RULE_TABLE[ruleId].title,
-    reason: `${message} ${fix}`,
+    reason: explainFinding(finding),
     toothPositions: toothPosition === null ? [] : [toothPosition],
     ruleId,
   };

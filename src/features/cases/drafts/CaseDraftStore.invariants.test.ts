@@ -39,39 +39,41 @@ function editDraft(scenario: Scenario, caseId: string, edit: () => void) {
 
 /** No command is awaited, so each one may overlap the transactions of those before it. */
 const COMMANDS = {
-  open({ store, openCaseIds }, caseId) {
+  openDraft({ store, openCaseIds }, caseId) {
     openCaseIds.push(caseId);
     void store.openDraft(caseId);
   },
-  close({ store, openCaseIds }, caseId) {
+  closeDraft({ store, openCaseIds }, caseId) {
     if (!openCaseIds.includes(caseId)) return;
     openCaseIds.splice(openCaseIds.indexOf(caseId), 1);
     void store.closeDraft(caseId);
   },
-  edit(scenario, caseId, stepIndex) {
+  updateDesign(scenario, caseId, stepIndex) {
     const design = DESIGNS[stepIndex % DESIGNS.length];
     editDraft(scenario, caseId, () => scenario.store.updateDesign(caseId, design));
   },
-  undo: (scenario, caseId) => editDraft(scenario, caseId, () => scenario.store.undoEdit(caseId)),
-  redo: (scenario, caseId) => editDraft(scenario, caseId, () => scenario.store.redoEdit(caseId)),
-  rename(scenario, caseId, stepIndex) {
+  undoEdit: (scenario, caseId) =>
+    editDraft(scenario, caseId, () => scenario.store.undoEdit(caseId)),
+  redoEdit: (scenario, caseId) =>
+    editDraft(scenario, caseId, () => scenario.store.redoEdit(caseId)),
+  renameCase(scenario, caseId, stepIndex) {
     const name = `Name ${stepIndex}`;
     void scenario.store
       .renameCase(caseId, name)
       .map(() => updateExpectedCase(scenario, caseId, { name }));
   },
-  duplicate: ({ store, expectedCases }, caseId) =>
+  duplicateCase: ({ store, expectedCases }, caseId) =>
     store.duplicateCase(caseId).map((copy) => expectedCases.set(copy.id, copy)),
-  delete: ({ store, expectedCases }, caseId) =>
+  deleteCase: ({ store, expectedCases }, caseId) =>
     store.deleteCase(caseId).map(() => expectedCases.delete(caseId)),
-  flush: ({ store }) => store.flushDrafts(),
+  flushDrafts: ({ store }) => store.flushDrafts(),
   fillDisk: ({ database }) => fillDisk(database),
   freeDisk: ({ database }) => freeDisk(database),
 } satisfies Record<string, (scenario: Scenario, caseId: string, stepIndex: number) => unknown>;
 
 const stepArbitrary = fc.record({
   command: fc.oneof(
-    fc.constantFrom('open', 'edit', 'edit', 'close'),
+    fc.constantFrom('openDraft', 'updateDesign', 'updateDesign', 'closeDraft'),
     fc.constantFrom(...(Object.keys(COMMANDS) as (keyof typeof COMMANDS)[])),
   ),
   caseIndex: fc.constantFrom(0, 1),

@@ -3,7 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RULE_TABLE, type Finding, type FixAction } from '../../../domain';
+import { explainFinding, RULE_TABLE, type Finding, type FixAction } from '../../../domain';
 import {
   Badge,
   Button,
@@ -32,12 +32,12 @@ export function FindingCard({
   onSelect,
   onFix,
 }: FindingCardProps): ReactElement {
-  const { ruleId, severity, message, fix, action } = finding;
+  const { ruleId, severity, message, action } = finding;
   const severityColor = useTheme().colors[severity];
   const { title } = RULE_TABLE[ruleId];
   // The button of any other action already states the fix.
   const description =
-    !action || action.type === 'openComponentEditor' ? `${message} ${fix}` : message;
+    !action || action.type === 'openComponentEditor' ? explainFinding(finding) : message;
 
   return (
     <Card

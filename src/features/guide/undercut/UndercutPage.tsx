@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CLASP_TABLE, formatToothNumber, type GaugeDepth } from '../../../domain';
+import { CLASP_TABLE, explainFinding, formatToothNumber, type GaugeDepth } from '../../../domain';
 import {
   Badge,
   Card,
@@ -49,7 +49,7 @@ function ArmRow({ title, assessment }: { title: string; assessment: ArmAssessmen
       <Text variant="callout" color="textSecondary">
         {claspTypes.map((claspType) => CLASP_TABLE[claspType].label).join(', ')}
       </Text>
-      {finding && <Text variant="callout">{`${finding.message} ${finding.fix}`}</Text>}
+      {finding && <Text variant="callout">{explainFinding(finding)}</Text>}
     </View>
   );
 }

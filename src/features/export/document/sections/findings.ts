@@ -3,6 +3,7 @@ import { capitalize, escape } from 'es-toolkit/string';
 import {
   analyzeArch,
   checkDesign,
+  explainFinding,
   formatToothNumber,
   RULE_TABLE,
   SEVERITIES,
@@ -26,10 +27,10 @@ export const FINDINGS_CSS = `
 ${SEVERITIES.map((severity) => `.${severity} { color: ${lightPalette[severity]}; }`).join('\n')}`;
 
 function buildFindingRow(arch: Arch, finding: Finding, notation: Notation): Block {
-  const { ruleId, severity, toothPosition, message, fix } = finding;
+  const { ruleId, severity, toothPosition } = finding;
   const tooth = toothPosition === null ? '–' : formatToothNumber(arch, toothPosition, notation);
   const title = `${RULE_TABLE[ruleId].title}.`;
-  const explanation = `${message} ${fix}`;
+  const explanation = explainFinding(finding);
   return createTableRow(
     `<th scope="row">${tooth}</th>
 <td><b class="${severity}">${capitalize(severity)}</b></td>
