@@ -2,6 +2,7 @@ import { buildDentition, buildDesign } from '../../../tests/helpers/designBuilde
 import { createDentition } from '../../domain';
 import { listComponentAnchors } from './anchors';
 import { buildScene, listShapeGroups, type Scene } from './buildScene';
+import { createHighlights } from './overlays/markers';
 
 function listTexts(scene: Scene) {
   return listShapeGroups(scene)
@@ -65,6 +66,14 @@ it('writes the depth of each undercut', () => {
     '0.25',
     '0.50',
   ]);
+});
+
+it('draws one ring around each run of adjacent highlighted teeth', () => {
+  const highlights = createHighlights([2, 3, 4, 13], 'primary');
+
+  const scene = buildScene(createDentition('mandibular'), [], { highlights });
+
+  expect(scene.highlights).toHaveLength(2);
 });
 
 it('draws a thumbnail with ten paths', () => {

@@ -18,7 +18,7 @@ import type { FrameworkPart } from './framework/parts';
 import type { Box } from './geometry/points';
 import { drawFulcrumLine } from './overlays/fulcrumLine';
 import { drawSideLabels, drawToothNumber } from './overlays/labels';
-import { drawHighlight, type ToothHighlight } from './overlays/markers';
+import { drawHighlights, type ToothHighlight } from './overlays/markers';
 import { drawUndercutDepths, drawUndercutTint, drawUndercutZones } from './overlays/undercutZones';
 import type { Shape } from './shapes';
 import { LABELLED_VIEW_BOXES, UNLABELLED_VIEW_BOXES } from './viewBoxes';
@@ -97,7 +97,7 @@ export function buildScene(
       options.showFulcrumLine ? drawFulcrumLine(analysis, components) : [],
       options.showUndercutDepths ? drawUndercutDepths(dentition) : [],
     ],
-    highlights: highlights.map(({ position, tone }) => drawHighlight(arch, position, tone)),
+    highlights: drawHighlights(arch, highlights),
     parts,
   };
 }

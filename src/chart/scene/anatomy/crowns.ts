@@ -1,6 +1,7 @@
-import { meanBy } from 'es-toolkit/math';
+import { meanBy, range } from 'es-toolkit/math';
 
 import {
+  getFacingHalf,
   getToothFrame,
   getToothPoint,
   getToothType,
@@ -9,6 +10,7 @@ import {
   type ToothFace,
   type ToothHalf,
 } from '../../../domain';
+import { formatOutline } from '../geometry/outlines';
 import { formatClosedSpline, formatOpenSpline } from '../geometry/paths';
 import { divideRange, interpolateNumber, movePoint } from '../geometry/points';
 import { memoizeByArguments } from '../memoizeByArguments';
@@ -105,7 +107,25 @@ export function traceCrownEdge(
   );
 }
 
-export function formatCrownRing(arch: Arch, position: number, outsetMm: number): string {
-  const track: CrownTrack = { arch, position, half: 'mesial', face: 'buccal' };
-  return formatClosedSpline(traceCrownEdge(track, 0, 360, () => outsetMm).slice(1));
+/** Encloses the crowns from `firstPosition` to `lastPosition`, which may be equal, in one ring. */
+export function formatCrownRing(
+  arch: Arch,
+  firstPosition: number,
+  lastPosition: number,
+  outsetMm: number,
+): string {
+  const traceEnd = (position: number, neighborPosition: number, face: ToothFace): Point[] => {
+    const half = getFacingHalf(position, neighborPosition);
+    return traceCrownEdge({ arch, position, half, face }, -90, 90, () => outsetMm);
+  };
+  const traceSide = (face: ToothFace): Point[] =>
+    range(firstPosition + 1, lastPosition).map((position) =>
+      getCrownEdgePoint({ arch, position, half: 'mesial', face }, 90, outsetMm),
+    );
+  return formatOutline([
+    ...traceEnd(firstPosition, firstPosition - 1, 'buccal'),
+    ...traceSide('buccal'),
+    ...traceEnd(lastPosition, lastPosition + 1, 'lingual'),
+    ...traceSide('lingual').reverse(),
+  ]);
 }

@@ -1,5 +1,8 @@
+import { groupBy } from 'es-toolkit/array';
+
 import {
   getRestPoint,
+  groupConsecutivePositions,
   isSameComponent,
   type Arch,
   type Component,
@@ -32,14 +35,23 @@ export function createHighlights(positions: readonly number[], tone: Tone): Toot
 }
 
 export const drawHighlight = memoizeByArguments(
-  (arch: Arch, position: number, tone: Tone): PathShape => ({
-    path: formatCrownRing(arch, position, HIGHLIGHT_OUTSET_MM),
+  (arch: Arch, firstPosition: number, lastPosition: number, tone: Tone): PathShape => ({
+    path: formatCrownRing(arch, firstPosition, lastPosition, HIGHLIGHT_OUTSET_MM),
     fill: toneColors[tone].foreground,
-    fillOpacity: 0.12,
+    fillOpacity: 0.08,
     stroke: toneColors[tone].foreground,
     strokeWidth: 0.55,
   }),
 );
+
+/** Adjacent teeth of one tone share a ring, because separate rings would overlap. */
+export function drawHighlights(arch: Arch, highlights: readonly ToothHighlight[]): PathShape[] {
+  return Object.values(groupBy(highlights, ({ tone }) => tone)).flatMap((toneGroup) =>
+    groupConsecutivePositions(toneGroup.map(({ position }) => position)).map((run) =>
+      drawHighlight(arch, run[0], run[run.length - 1], toneGroup[0].tone),
+    ),
+  );
+}
 
 export function drawTargets(arch: Arch, targets: readonly ChartTarget[]): PathShape[] {
   const paths = targets.map(({ position, surface }) => {

@@ -1,4 +1,5 @@
 import {
+  getArchPoint,
   getToothFrame,
   getUndercutFace,
   getUndercutHalf,
@@ -37,6 +38,8 @@ const DEPTH_LABEL_DISTANCE_MM = 4.6;
 const DEPTH_LABEL_FONT_SIZE_MM = 2.3;
 const DEPTH_BADGE_HALF_LENGTH_MM = 1.6;
 const DEPTH_BADGE_HEIGHT_MM = 3.2;
+/** A badge is wider than a lower incisor, so adjacent badges alternate about the tooth row. */
+const INCISOR_BADGE_OFFSET_MM: Record<Arch, number> = { maxillary: 0, mandibular: 2.2 };
 
 function listUndercuts(dentition: Dentition): Undercut[] {
   const undercuts: Undercut[] = [];
@@ -100,8 +103,10 @@ export function drawUndercutTint(zones: readonly PathShape[]): PathShape[] {
 
 /** Lingual of the incisors the arch is too narrow for a row of badges. */
 function getDepthBadgeCenter(arch: Arch, position: number): Point {
-  const { arcLength, center } = getToothFrame(arch, position);
-  return isIncisor(position) ? center : getLingualPoint(arch, arcLength, DEPTH_LABEL_DISTANCE_MM);
+  const { arcLength } = getToothFrame(arch, position);
+  if (!isIncisor(position)) return getLingualPoint(arch, arcLength, DEPTH_LABEL_DISTANCE_MM);
+  const offsetSign = position % 2 === 0 ? 1 : -1;
+  return getArchPoint(arch, arcLength, offsetSign * INCISOR_BADGE_OFFSET_MM[arch]);
 }
 
 export function drawUndercutDepths(dentition: Dentition): Shape[] {
