@@ -2,10 +2,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button, type Action } from './Button';
 import { Card } from './Card';
+import { useFontScale } from './fontScale';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { radii, spacing } from './tokens';
@@ -24,7 +25,7 @@ interface BannerProps {
 
 /** A message that stays until its cause is resolved. */
 export function Banner({ message, tone = 'error', action }: BannerProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const flexBasis = MIN_MESSAGE_WIDTH_POINTS * fontScale;
   useAnnouncement(message);
   return (

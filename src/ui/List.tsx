@@ -3,6 +3,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from './Card';
+import { useHasLargeText } from './fontScale';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
@@ -33,6 +34,7 @@ export function ListGroup({ children }: { children: ReactNode }): ReactElement {
 interface ListRowProps {
   title: string;
   description?: string;
+  /** `icon` and `leading` are decorative, and large text omits them. */
   icon?: IconComponent;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -59,10 +61,11 @@ export function ListRow({
   'aria-label': ariaLabel = title,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {leading}
-      {icon && (
+      {!hasLargeText && leading}
+      {!hasLargeText && icon && (
         <View style={[styles.iconTile, destructive && styles.destructiveIconTile]}>
           <Icon icon={icon} color={destructive ? 'error' : 'primary'} />
         </View>

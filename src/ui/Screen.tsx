@@ -2,8 +2,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FixedBar } from './FixedBar';
 import { createThemedStyles } from './theme';
 import { MAX_CONTENT_WIDTH_POINTS, spacing } from './tokens';
+import { useScrollOverflow } from './useScrollOverflow';
 
 const SCROLL_EVENT_INTERVAL_MS = 16;
 
@@ -34,6 +36,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
+  const { hasOverflow, measurementProps } = useScrollOverflow();
   const hasFooter = Boolean(footer);
   const bottomInset = hasTabBar ? spacing.md : Math.max(insets.bottom, spacing.lg);
   const contentBottomInset = hasFooter || hasTabBar ? 0 : bottomInset;
@@ -47,10 +50,11 @@ export function Screen({
     >
       <View>
         <View style={styles.column}>{header}</View>
-        {scrollable && isScrolled && <View style={styles.headerDivider} />}
+        {scrollable && isScrolled && <View style={[styles.divider, styles.headerDivider]} />}
       </View>
       {scrollable ? (
         <ScrollView
+          {...measurementProps}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
           onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
@@ -76,7 +80,12 @@ export function Screen({
         </View>
       )}
       {hasFooter && (
-        <View style={[styles.column, styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+        <View>
+          {hasOverflow && <View style={styles.divider} />}
+          <FixedBar style={[styles.column, styles.footer, { paddingBottom: bottomInset }]}>
+            {footer}
+          </FixedBar>
+        </View>
       )}
       {overlay}
     </View>
@@ -91,13 +100,8 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: MAX_CONTENT_WIDTH_POINTS,
     paddingHorizontal: spacing.lg,
   },
-  headerDivider: {
-    position: 'absolute',
-    bottom: 0,
-    width: '100%',
-    height: 1,
-    backgroundColor: colors.border,
-  },
+  divider: { position: 'absolute', width: '100%', height: 1, backgroundColor: colors.border },
+  headerDivider: { bottom: 0 },
   scrollContent: { flexGrow: 1, gap: spacing.md },
   fixedContent: { flex: 1, gap: spacing.md },
   footer: { gap: spacing.sm, paddingTop: spacing.md },

@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   // Negative margins align the glyphs, not their touch targets, with the content's edges.
   navigation: { marginLeft: -spacing.md },
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.xs },
 });

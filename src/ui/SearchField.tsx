@@ -6,7 +6,14 @@ import { TextInput, View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { createThemedStyles, useTheme } from './theme';
-import { fontFamilies, MIN_TOUCH_TARGET_POINTS, radii, spacing, typography } from './tokens';
+import {
+  fontFamilies,
+  MAX_FIXED_BAR_FONT_SCALE,
+  MIN_TOUCH_TARGET_POINTS,
+  radii,
+  spacing,
+  typography,
+} from './tokens';
 
 interface SearchFieldProps {
   /** Shown as the placeholder and read by screen readers. */
@@ -30,6 +37,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FIXED_BAR_FONT_SCALE}
         value={value}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from './fontScale';
 import { OptionButton } from './OptionButton';
 import { spacing } from './tokens';
 
@@ -21,7 +22,7 @@ export function SegmentedChoice<Value extends string | number>({
   value,
   onChange,
 }: SegmentedChoiceProps<Value>): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   // One basis for all options gives them equal widths, and wraps the row when they do not fit.
   const maxLabelLength = Math.max(...options.map((option) => option.label.length));
   const flexBasis = maxLabelLength * CHARACTER_WIDTH_POINTS * fontScale + spacing.sm;

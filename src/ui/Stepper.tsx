@@ -34,7 +34,13 @@ export function Stepper({
 
   return (
     <Card style={styles.card}>
-      <Text variant="bodyStrong" color={disabled ? 'textSecondary' : 'text'}>
+      <Text
+        variant="bodyStrong"
+        color={disabled ? 'textSecondary' : 'text'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.label}
+      >
         {label}
       </Text>
       <View style={styles.controls}>
@@ -63,11 +69,11 @@ export function Stepper({
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     padding: spacing.sm,
     paddingLeft: spacing.lg,
   },
-  controls: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+  label: { flex: 1 },
+  controls: { flexDirection: 'row', alignItems: 'center' },
   value: { minWidth: 48, fontVariant: ['tabular-nums'] },
 });

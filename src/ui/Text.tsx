@@ -6,7 +6,7 @@ import { useTheme } from './theme';
 import { typography, type ColorName, type TextVariant } from './tokens';
 
 /** Above this size a single word no longer fits the width of a small phone. */
-const MAX_FONT_SIZE_POINTS = 40;
+const MAX_FONT_SIZE_POINTS = 36;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -137,7 +137,7 @@ describe('a pending export', () => {
 
 describe('a failed export', () => {
   it.each([
-    ['pdf', 'Share', 'The PDF could not be created. Storage may be full.'],
+    ['pdf', 'Share', 'The PDF could not be created. Free some storage, then retry.'],
     ['sharing', 'Share', 'The PDF could not be shared.'],
     ['files', 'Save to files', 'The PDF could not be saved. Try another folder.'],
   ] as const)('reports an error of the %s service', async (service, button, expectedMessage) => {

@@ -1,8 +1,7 @@
 import type { LoadCaseError, WriteCaseError } from '../../storage';
+import { LOW_STORAGE_ADVICE } from '../../ui';
 
 export type CaseError = LoadCaseError | WriteCaseError;
-
-export const LOW_STORAGE_ADVICE = 'Free some storage, then retry.';
 
 const CASE_ERROR_MESSAGES: Record<CaseError['type'], string> = {
   storageFailure: `The case could not be saved. ${LOW_STORAGE_ADVICE}`,

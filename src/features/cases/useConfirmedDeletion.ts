@@ -1,5 +1,4 @@
-import { useConfirm, useToast } from '../../ui';
-import { LOW_STORAGE_ADVICE } from './caseErrors';
+import { LOW_STORAGE_ADVICE, useConfirm, useToast } from '../../ui';
 import { useCaseActions } from './drafts/CaseDraftProvider';
 
 interface DeletionRequest {

@@ -20,7 +20,7 @@ export function useAutoFramework(editor: Editor): () => Promise<void> {
     if (editor.analysis.spans.length === 0) {
       editor.selectTool('teeth');
       editor.showFeedback({
-        message: 'Mark the teeth to replace first. Auto framework then draws the whole design.',
+        message: 'Mark the teeth to replace first, by tapping them on the chart.',
         tone: 'tip',
       });
       return;

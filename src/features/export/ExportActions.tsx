@@ -4,7 +4,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PdfRequest, ShareAnchor } from '../../services';
-import { Banner, Button, FixedBar, spacing } from '../../ui';
+import { Banner, Button, spacing } from '../../ui';
 import { usePdfExport } from './usePdfExport';
 
 export function ExportActions({ request }: { readonly request: PdfRequest }): ReactElement {
@@ -21,7 +21,7 @@ export function ExportActions({ request }: { readonly request: PdfRequest }): Re
   }
 
   return (
-    <FixedBar style={styles.bar}>
+    <>
       {failure && (
         <Banner
           message={failure.message}
@@ -48,12 +48,11 @@ export function ExportActions({ request }: { readonly request: PdfRequest }): Re
           />
         </View>
       </View>
-    </FixedBar>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: spacing.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
 });

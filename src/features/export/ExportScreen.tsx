@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { DentalCase } from '../../domain';
 import { useServices } from '../../services';
-import { formatCount, Screen, ScreenHeader, Text } from '../../ui';
+import { formatCount, MAX_FIXED_BAR_FONT_SCALE, Screen, ScreenHeader, Text } from '../../ui';
 import { CaseDraftBoundary } from '../cases';
 import { useNotation } from '../settings';
 import { buildExportDocument } from './document/buildExportDocument';
@@ -35,7 +35,12 @@ function CaseExport({ dentalCase }: { readonly dentalCase: DentalCase }): ReactE
       contentStyle={styles.content}
     >
       <HtmlPreview html={html} title="PDF preview" />
-      <Text variant="caption" color="textSecondary" align="center">
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={MAX_FIXED_BAR_FONT_SCALE}
+      >
         {`${formatCount(pageCount, 'page')} · A4 · Pinch to zoom`}
       </Text>
     </Screen>

@@ -9,7 +9,7 @@ import {
   type ServiceError,
   type ShareAnchor,
 } from '../../services';
-import { useToast } from '../../ui';
+import { LOW_STORAGE_ADVICE, useToast } from '../../ui';
 
 type ExportAction = 'share' | 'save';
 
@@ -26,7 +26,7 @@ interface PdfExport {
 }
 
 const CREATION_ERROR_MESSAGES: Record<ServiceError['reason'], string> = {
-  failed: 'The PDF could not be created. Storage may be full.',
+  failed: `The PDF could not be created. ${LOW_STORAGE_ADVICE}`,
   timeout: 'Creating the PDF took too long.',
 };
 const SHARE_ERROR_MESSAGE = 'The PDF could not be shared.';

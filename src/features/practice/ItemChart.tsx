@@ -4,10 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Chart, type ChartProps } from '../../chart';
 import { describePracticeChart, type Design } from '../../domain';
+import { useHasLargeText } from '../../ui';
 import { useNotation } from '../settings';
 
 /** Below this height the tooth numbers are illegible, so the screen scrolls instead. */
 const MIN_CHART_HEIGHT_POINTS = 190;
+/** Large text adds this much to the height of a question's title and footer. */
+const LARGE_TEXT_EXTRA_HEIGHT_POINTS = 60;
 
 interface ItemChartProps extends Pick<ChartProps, 'highlights' | 'showFulcrumLine'> {
   design: Design;
@@ -24,7 +27,9 @@ export function ItemChart({
   const notation = useNotation();
   const insets = useSafeAreaInsets();
   const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
-  const maxHeight = Math.max(safeHeight - reservedHeightPoints, MIN_CHART_HEIGHT_POINTS);
+  const extraHeight = useHasLargeText() ? LARGE_TEXT_EXTRA_HEIGHT_POINTS : 0;
+  const freeHeight = safeHeight - reservedHeightPoints - extraHeight;
+  const maxHeight = Math.max(freeHeight, MIN_CHART_HEIGHT_POINTS);
   return (
     <Chart
       {...chartProps}

@@ -5,7 +5,14 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../services';
 import { resetPracticeScores } from '../../storage';
-import { ListGroup, ListRow, useConfirm, useToast, type ConfirmOptions } from '../../ui';
+import {
+  ListGroup,
+  ListRow,
+  LOW_STORAGE_ADVICE,
+  useConfirm,
+  useToast,
+  type ConfirmOptions,
+} from '../../ui';
 import { useCaseActions } from '../cases';
 
 interface Deletion {
@@ -29,7 +36,7 @@ export function DataActions(): ReactElement {
     },
     deleteData: () => resetPracticeScores(database),
     successMessage: 'Practice scores reset.',
-    failureMessage: 'Your scores could not be reset. Free some storage, then retry.',
+    failureMessage: `Your scores could not be reset. ${LOW_STORAGE_ADVICE}`,
   };
 
   const caseDeletion: Deletion = {
@@ -40,7 +47,7 @@ export function DataActions(): ReactElement {
     },
     deleteData: deleteAllCases,
     successMessage: 'All cases deleted.',
-    failureMessage: 'Your cases could not be deleted. Free some storage, then retry.',
+    failureMessage: `Your cases could not be deleted. ${LOW_STORAGE_ADVICE}`,
   };
 
   async function runDeletion(deletion: Deletion): Promise<void> {

@@ -4,7 +4,15 @@ import type { ReactElement } from 'react';
 
 import type { Notation } from '../../domain';
 import { useServices } from '../../services';
-import { Banner, LargeTitleHeader, ListGroup, ListRow, Screen, SectionHeader } from '../../ui';
+import {
+  Banner,
+  LargeTitleHeader,
+  ListGroup,
+  ListRow,
+  LOW_STORAGE_ADVICE,
+  Screen,
+  SectionHeader,
+} from '../../ui';
 import { DataActions } from './DataActions';
 import { NotationPicker } from './NotationPicker';
 import { useSettings } from './SettingsProvider';
@@ -20,7 +28,7 @@ export function SettingsScreen(): ReactElement {
 
   const saveFailureBanner = hasSaveFailed && (
     <Banner
-      message="Your settings could not be saved. Storage may be low."
+      message={`Your settings could not be saved. ${LOW_STORAGE_ADVICE}`}
       action={{ label: 'Retry', onPress: () => saveSettings() }}
     />
   );

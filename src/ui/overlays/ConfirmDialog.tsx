@@ -4,6 +4,7 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../Button';
+import { FixedBar } from '../FixedBar';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme';
 import { radii, spacing } from '../tokens';
@@ -55,14 +56,14 @@ export function ConfirmDialog({
           </Text>
           <Text color="textSecondary">{message}</Text>
         </ScrollView>
-        <View style={styles.stack}>
+        <FixedBar style={styles.stack}>
           <Button
             label={confirmLabel}
             variant={destructive ? 'destructive' : 'primary'}
             onPress={() => resolveConfirmation(true)}
           />
           <Button label={cancelLabel} variant="secondary" onPress={handleCancel} />
-        </View>
+        </FixedBar>
       </Animated.View>
       <DoubleTapGuard />
     </View>

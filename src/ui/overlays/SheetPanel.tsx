@@ -22,6 +22,7 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme';
 import { MAX_CONTENT_WIDTH_POINTS, radii, spacing } from '../tokens';
+import { useScrollOverflow } from '../useScrollOverflow';
 
 const DRAG_ACTIVATION_POINTS = 8;
 const DISMISS_DISTANCE_POINTS = 80;
@@ -60,6 +61,7 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInsetStyle = { paddingBottom: Math.max(insets.bottom, spacing.lg) };
+  const { hasOverflow, measurementProps } = useScrollOverflow();
   const hasFooter = Boolean(footer);
   // The window height keeps the panel off screen until its own height is measured.
   const panelHeight = useSharedValue(useWindowDimensions().height);
@@ -104,7 +106,7 @@ export function SheetPanel({
           <FixedBar>
             <View style={styles.titleRow}>
               <View style={styles.titleAndAccessory}>
-                <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
                   {title}
                 </Text>
                 {headerAccessory}
@@ -120,13 +122,18 @@ export function SheetPanel({
         </View>
       </GestureDetector>
       <ScrollView
+        {...measurementProps}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, !hasFooter && bottomInsetStyle]}
       >
         {children}
       </ScrollView>
-      {hasFooter && <View style={[styles.footer, bottomInsetStyle]}>{footer}</View>}
+      {hasFooter && (
+        <FixedBar style={[styles.footer, hasOverflow && styles.dividedFooter, bottomInsetStyle]}>
+          {footer}
+        </FixedBar>
+      )}
     </Animated.View>
   );
 }
@@ -154,12 +161,18 @@ const useStyles = createThemedStyles((colors) => ({
   titleAndAccessory: {
     flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.xs,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flex: 1, marginVertical: spacing.xs },
   subtitle: { marginTop: -spacing.xs, marginBottom: spacing.xs },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.surface,
+  },
+  dividedFooter: { borderTopColor: colors.border },
 }));

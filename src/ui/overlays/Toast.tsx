@@ -2,10 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FixedBar } from '../FixedBar';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme';
@@ -35,7 +35,7 @@ export function Toast({ message, tone = 'info', action }: ToastOptions): ReactEl
   }
 
   return (
-    <View
+    <FixedBar
       style={[
         styles.layer,
         !action && styles.nonInteractive,
@@ -60,7 +60,7 @@ export function Toast({ message, tone = 'info', action }: ToastOptions): ReactEl
           </Touchable>
         )}
       </Animated.View>
-    </View>
+    </FixedBar>
   );
 }
 

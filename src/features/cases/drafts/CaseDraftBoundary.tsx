@@ -4,7 +4,13 @@ import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-poi
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import type { ReactElement } from 'react';
 
-import { LoadingState, MessageState, Screen, ScreenHeader } from '../../../ui';
+import {
+  LoadingState,
+  MessageState,
+  READ_FAILURE_MESSAGE,
+  Screen,
+  ScreenHeader,
+} from '../../../ui';
 import { OPEN_CASES_ACTION, openCasesTab } from '../caseNavigation';
 import { useConfirmedDeletion } from '../useConfirmedDeletion';
 import { useCaseDraft, type CaseDraft, type UnavailableCaseDraft } from './useCaseDraft';
@@ -66,7 +72,7 @@ function UnavailableCaseState({ caseId, draft }: UnavailableCaseStateProps): Rea
           icon={DatabaseX}
           tone="error"
           title="This case could not be opened"
-          message="Nothing has been deleted. Check that your device has free storage, then retry."
+          message={READ_FAILURE_MESSAGE}
           action={{ label: 'Retry', onPress: draft.retryLoad }}
           secondaryAction={OPEN_CASES_ACTION}
         />

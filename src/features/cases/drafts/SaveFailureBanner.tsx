@@ -1,8 +1,7 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 
 import type { DentalCase } from '../../../domain';
-import { Banner, useToast } from '../../../ui';
-import { LOW_STORAGE_ADVICE } from '../caseErrors';
+import { Banner, FixedBar, LOW_STORAGE_ADVICE, useToast } from '../../../ui';
 import { useCaseDraftStore } from './CaseDraftProvider';
 
 function formatFailureMessage(failedCases: readonly DentalCase[]): string | null {
@@ -32,5 +31,9 @@ export function SaveFailureBanner(): ReactElement | null {
   }
 
   if (message === null) return null;
-  return <Banner message={message} action={{ label: 'Retry', onPress: retrySaves }} />;
+  return (
+    <FixedBar>
+      <Banner message={message} action={{ label: 'Retry', onPress: retrySaves }} />
+    </FixedBar>
+  );
 }

@@ -37,7 +37,12 @@ export function ArchPicker({ value, onChange }: ArchPickerProps): ReactElement {
             <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FIXED_BAR_FONT_SCALE}>
               {ARCH_LABELS[arch]}
             </Text>
-            <Text variant="caption" color="textSecondary" align="center">
+            <Text
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={MAX_FIXED_BAR_FONT_SCALE}
+            >
               {JAW_LABELS[arch]}
             </Text>
           </OptionButton>

@@ -5,7 +5,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { ARCH_LABELS } from '../../../domain';
 import type { CaseSummary } from '../../../storage';
-import { Badge, IconButton, PressableCard, spacing, Text, type Tone } from '../../../ui';
+import {
+  Badge,
+  IconButton,
+  PressableCard,
+  spacing,
+  Text,
+  useHasLargeText,
+  type Tone,
+} from '../../../ui';
 import { openDesigner } from '../caseNavigation';
 import { useCaseDraftStore } from '../drafts/CaseDraftProvider';
 import { useConfirmedDeletion } from '../useConfirmedDeletion';
@@ -58,6 +66,7 @@ export function CaseRow({
   onOpenMenu,
 }: CaseRowProps): ReactElement {
   const confirmDeletion = useConfirmedDeletion();
+  const hasLargeText = useHasLargeText();
   const hasFailedSave = useHasFailedSave(listedSummary.id);
   const { design, isCurrent } = useRowDesign(listedSummary, loadDesign);
   // An invalid tooth or component row is only found when the design loads.
@@ -78,14 +87,14 @@ export function CaseRow({
               dimWhenDisabled={false}
               onPress={() => openDesigner(summary.id)}
               onLongPress={() => onOpenMenu(summary)}
-              style={styles.card}
+              style={[styles.card, !hasLargeText && styles.horizontalCard]}
             >
               <CaseThumbnail
                 design={design}
                 isCurrent={isCurrent}
                 isReadable={summary.isReadable}
               />
-              <View style={styles.texts}>
+              <View style={!hasLargeText && styles.texts}>
                 <Text variant="bodyStrong" align="left" numberOfLines={2} style={styles.name}>
                   {name}
                 </Text>
@@ -116,7 +125,8 @@ export function CaseRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  card: { gap: spacing.md, padding: spacing.md },
+  horizontalCard: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
   name: { marginRight: spacing.xl },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.sm },

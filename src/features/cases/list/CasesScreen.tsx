@@ -12,6 +12,7 @@ import {
   LargeTitleHeader,
   LoadingState,
   MessageState,
+  READ_FAILURE_MESSAGE,
   Screen,
   type Action,
 } from '../../../ui';
@@ -50,7 +51,7 @@ export function CasesScreen(): ReactElement {
           icon={DatabaseX}
           tone="error"
           title="Your cases could not be loaded"
-          message="Nothing has been deleted. Check that your device has free storage, then retry."
+          message={READ_FAILURE_MESSAGE}
           action={{ label: 'Retry', onPress: retryRead }}
         />
       )}

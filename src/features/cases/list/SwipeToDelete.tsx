@@ -5,7 +5,14 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { createThemedStyles, Icon, radii, spacing, Text } from '../../../ui';
+import {
+  createThemedStyles,
+  Icon,
+  MAX_FIXED_BAR_FONT_SCALE,
+  radii,
+  spacing,
+  Text,
+} from '../../../ui';
 
 const ACTIVATION_DISTANCE_POINTS = 12;
 const DELETE_DISTANCE_POINTS = 80;
@@ -53,7 +60,11 @@ export function SwipeToDelete({ gestureId, onDelete, children }: SwipeToDeletePr
           <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
             <View style={styles.label}>
               <Icon icon={Trash} color="onError" size="large" />
-              <Text variant="captionStrong" color="onError">
+              <Text
+                variant="captionStrong"
+                color="onError"
+                maxFontSizeMultiplier={MAX_FIXED_BAR_FONT_SCALE}
+              >
                 Delete
               </Text>
             </View>

@@ -4,7 +4,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ArchAnalysis, Finding } from '../../../domain';
-import { Badge, MessageState, useAnnouncement, type PressHandler } from '../../../ui';
+import {
+  Badge,
+  MessageState,
+  useAnnouncement,
+  useHasLargeText,
+  type PressHandler,
+} from '../../../ui';
 import { EditorSheet } from '../editor/EditorSheet';
 import { TONE_ICONS } from '../editor/toneIcons';
 import type { Editor } from '../editor/useEditor';
@@ -21,9 +27,10 @@ interface CheckSheetProps {
 
 export function CheckSheet(props: CheckSheetProps): ReactElement {
   const { sheet, closeSheet } = props.editor;
+  const hasLargeText = useHasLargeText();
   if (sheet?.type !== 'check') return <EditorSheet content={null} onClose={closeSheet} />;
 
-  // Screen readers get the same counts from the headings of the list.
+  // The headings of the list repeat these counts, so screen readers and large text omit them.
   const countBadges = groupFindings(props.findings ?? []).map(({ severity, findings }) => (
     <View key={severity} aria-hidden>
       <Badge label={String(findings.length)} tone={severity} icon={TONE_ICONS[severity]} />
@@ -34,7 +41,7 @@ export function CheckSheet(props: CheckSheetProps): ReactElement {
       onClose={closeSheet}
       content={{
         title: 'Design check',
-        headerAccessory: countBadges,
+        headerAccessory: !hasLargeText && countBadges,
         hasFixedHeight: countBadges.length > 0,
         children: <CheckResult {...props} />,
       }}

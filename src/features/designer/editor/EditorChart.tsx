@@ -11,6 +11,8 @@ import type { Editor } from './useEditor';
 export interface ChartOverlays {
   readonly showFulcrumLine: boolean;
   readonly showUndercuts: boolean;
+  /** Defaults to `showUndercuts`. */
+  readonly showUndercutDepths?: boolean;
 }
 
 interface EditorChartProps {
@@ -84,7 +86,7 @@ export function EditorChart({ editor, input, overlays, width }: EditorChartProps
       components={components}
       notation={notation}
       {...overlays}
-      showUndercutDepths={overlays.showUndercuts}
+      showUndercutDepths={overlays.showUndercutDepths ?? overlays.showUndercuts}
       targets={targets}
       highlight={highlight}
       selectedComponent={sheet?.type === 'component' ? sheet.component : undefined}

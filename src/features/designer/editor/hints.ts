@@ -5,7 +5,7 @@ function getTeethHint(analysis: ArchAnalysis, components: readonly Component[]):
   if (analysis.remainingPositions.length === 0) return 'Tap a missing tooth to bring it back.';
   if (analysis.spans.length === 0) return 'Tap a tooth to mark it missing.';
   return components.length === 0
-    ? 'Mark more teeth, then tap Auto framework or choose a tool to design by hand.'
+    ? 'All spaces marked? Tap Auto framework,\nor choose a tool to design by hand.'
     : 'Tap a tooth to mark it missing.\nTouch and hold a component to edit it.';
 }
 

@@ -20,6 +20,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useHasLargeText,
 } from '../../../ui';
 import { TOOL_ICONS } from '../editor/toolIcons';
 import { COMPONENT_TOOLS } from '../editor/tools';
@@ -87,6 +88,7 @@ function ComponentRow({ editor, component, onSelect }: ComponentRowProps): React
   const { dentition, components } = editor.design;
   const title = formatComponentTitle(dentition.arch, component, editor.notation);
   const reason = explainComponent(dentition, components, component, editor.notation);
+  const hasLargeText = useHasLargeText();
   const sourceLabel = COMPONENT_SOURCE_LABELS[component.source];
   return (
     <Touchable
@@ -96,15 +98,11 @@ function ComponentRow({ editor, component, onSelect }: ComponentRowProps): React
       onPress={() => onSelect(component)}
       style={styles.row}
     >
-      <View style={styles.titleRow}>
+      <View style={hasLargeText ? styles.titleColumn : styles.titleRow}>
         <Text variant="bodyStrong" style={styles.title}>
           {title}
         </Text>
-        <Badge
-          label={sourceLabel}
-          tone={component.source === 'manual' ? 'primary' : 'neutral'}
-          style={styles.source}
-        />
+        <Badge label={sourceLabel} tone={component.source === 'manual' ? 'primary' : 'neutral'} />
       </View>
       <Text variant="callout" color="textSecondary">
         {reason}
@@ -123,6 +121,6 @@ const styles = StyleSheet.create({
   },
   row: { gap: spacing.xs, minHeight: MIN_TOUCH_TARGET_POINTS, paddingVertical: spacing.md },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
-  source: { maxWidth: '55%' },
+  titleColumn: { gap: spacing.xs },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -66,7 +66,7 @@ function SituationFigure({ situationKey }: { situationKey: ClaspSituation }): Re
       </Text>
       {alternatives.length > 0 && (
         <View>
-          <Text variant="calloutStrong">Also accepted</Text>
+          <Text variant="calloutStrong">Also acceptable</Text>
           <Text variant="callout" color="textSecondary">
             {alternatives.join(', ')}
           </Text>

@@ -1,7 +1,8 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { NoteCard, SearchField } from '../../../ui';
+import { MessageState, SearchField } from '../../../ui';
 import { searchGlossary } from '../content/glossary';
 import { NoteList } from '../parts/Notes';
 
@@ -14,12 +15,16 @@ export function GlossaryPage(): ReactElement {
       {entries.length > 0 ? (
         <NoteList notes={entries} />
       ) : (
-        <NoteCard
-          title="No matching terms"
-          text="Check the spelling, or try the start of the word."
-          tone="neutral"
-          icon={SearchX}
-        />
+        // The wrapper does not grow, which keeps the message above the keyboard.
+        <View>
+          <MessageState
+            title="No matching terms"
+            message="Check the spelling, or try the start of the word."
+            tone="neutral"
+            icon={SearchX}
+            secondaryAction={{ label: 'Show all terms', onPress: () => setQuery('') }}
+          />
+        </View>
       )}
     </>
   );

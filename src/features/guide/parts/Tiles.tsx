@@ -1,9 +1,9 @@
 import { chunk } from 'es-toolkit/array';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CHART_ASPECT_RATIO } from '../../../chart';
-import { MAX_FIXED_BAR_FONT_SCALE, PressableCard, spacing, Text } from '../../../ui';
+import { PressableCard, spacing, Text, useHasLargeText } from '../../../ui';
 import type { ComponentPage, GuidePage } from '../content/guidePages';
 import { buildExample } from '../examples/buildExample';
 import { openPage } from '../openPage';
@@ -23,8 +23,8 @@ interface TileGridProps {
 
 /** Links to pages by their drawings. With large text, the grid has a single column. */
 export function TileGrid({ tiles, columnCount = 2 }: TileGridProps): ReactElement[] {
-  const { fontScale } = useWindowDimensions();
-  return chunk(tiles, fontScale > MAX_FIXED_BAR_FONT_SCALE ? 1 : columnCount).map((row) => (
+  const hasLargeText = useHasLargeText();
+  return chunk(tiles, hasLargeText ? 1 : columnCount).map((row) => (
     <View key={row[0].page.path} style={styles.row}>
       {row.map(({ page, drawing, summary }) => (
         <PressableCard

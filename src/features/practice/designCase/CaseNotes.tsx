@@ -28,7 +28,7 @@ function UndercutColumn({ dentition, side }: { dentition: Dentition; side: Side 
     .map((tooth) => tooth.position);
   return (
     <View style={[styles.column, { flexBasis: MIN_COLUMN_WIDTH_POINTS * fontScale }]}>
-      <Text variant="captionStrong" color="textSecondary">{`Patient's ${side}`}</Text>
+      <Text variant="captionStrong" color="textSecondary">{`Patient’s ${side}`}</Text>
       {sortAnteriorFirst(surveyedPositions).map((position) => {
         const { undercutLocation, undercutDepth } = getTooth(dentition, position);
         return (

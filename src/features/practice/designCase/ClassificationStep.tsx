@@ -10,7 +10,7 @@ import {
   type Dentition,
   type KennedyClass,
 } from '../../../domain';
-import { Button, Card, FixedBar, Screen, ScreenHeader, spacing, Stepper } from '../../../ui';
+import { Button, Card, Screen, ScreenHeader, spacing, Stepper } from '../../../ui';
 import { ItemChart } from '../ItemChart';
 import { ClassPicker, type ClassSelection } from '../questions/ClassPicker';
 import { QuestionTitle } from '../questions/QuestionTitle';
@@ -61,7 +61,7 @@ export function ClassificationStep({
       }
       contentStyle={styles.content}
       footer={
-        <FixedBar style={styles.content}>
+        <>
           {requestedClass === null && <ClassPicker value={selection} onChange={setSelection} />}
           {requestedClass !== null && requestedClass !== 'IV' && (
             <Stepper
@@ -77,7 +77,7 @@ export function ClassificationStep({
             disabled={kennedyClass === null}
             onPress={submitSelection}
           />
-        </FixedBar>
+        </>
       }
     >
       <QuestionTitle title={getQuestion(requestedClass)} />

@@ -141,6 +141,6 @@ const styles = StyleSheet.create({
   },
   notesSummary: { flex: 1 },
   actions: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1, paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1, minWidth: '40%', paddingHorizontal: spacing.sm },
   shortButton: { minHeight: MIN_TOUCH_TARGET_POINTS },
 });

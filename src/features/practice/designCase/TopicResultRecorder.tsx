@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { TopicResult } from '../../../domain';
-import { Banner } from '../../../ui';
+import { Banner, LOW_STORAGE_ADVICE } from '../../../ui';
 import { useSavedResult } from '../summary/useSavedResult';
 
 interface TopicResultRecorderProps {
@@ -18,7 +18,7 @@ export function TopicResultRecorder({
   return children(
     hasSaveFailed && (
       <Banner
-        message="Your weak topics could not be updated. Your device may be low on storage."
+        message={`Your weak topics could not be updated. ${LOW_STORAGE_ADVICE}`}
         action={{ label: 'Retry', onPress: retrySave }}
       />
     ),

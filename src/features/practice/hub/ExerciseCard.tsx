@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { PracticeMode } from '../../../domain';
 import type { PracticeScore } from '../../../storage';
-import { MAX_FIXED_BAR_FONT_SCALE, PressableCard, spacing, Text } from '../../../ui';
+import { PressableCard, spacing, Text, useHasLargeText } from '../../../ui';
 import { ChartTile } from '../ChartTile';
 import { EXERCISE_ILLUSTRATIONS } from '../exerciseIllustrations';
 import { EXERCISES, formatScore } from '../exercises';
@@ -17,7 +17,7 @@ interface ExerciseCardProps {
 
 export function ExerciseCard({ mode, scores }: ExerciseCardProps): ReactElement {
   const { title, description, href } = EXERCISES[mode];
-  const hasLargeText = useWindowDimensions().fontScale > MAX_FIXED_BAR_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const score = scores?.find((candidate) => candidate.mode === mode);
   const scoreText = score ? formatScore(mode, score.best) : scores && 'Not played yet';
   return (

@@ -13,7 +13,7 @@ import {
   UNDERCUT_LABELS,
   type ClaspItem,
 } from '../../../domain';
-import { Badge, Card, spacing, Text } from '../../../ui';
+import { Badge, Card, MAX_FIXED_BAR_FONT_SCALE, spacing, Text } from '../../../ui';
 import { useNotation } from '../../settings';
 import { ChartTile } from '../ChartTile';
 import { ClinicalNoteBadges } from '../ClinicalNoteBadges';
@@ -52,7 +52,12 @@ export function AbutmentCard({ item, showsFramework }: AbutmentCardProps): React
             highlights={listAnswerHighlights(item)}
             label={describePracticeChart({ ...design, components }, notation)}
           />
-          <Text variant="caption" color="textSecondary" align="center">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={MAX_FIXED_BAR_FONT_SCALE}
+          >
             {formatToothName(dentition.arch, position)}
           </Text>
         </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { KENNEDY_CLASSES, MAX_QUIZ_MODIFICATION_COUNT, type KennedyClass } from '../../../domain';
 import { useServices } from '../../../services';
-import { FixedBar, OptionButton, spacing, Stepper, Text } from '../../../ui';
+import { OptionButton, spacing, Stepper, Text } from '../../../ui';
 import { useIsCompactHeight } from '../useIsCompactHeight';
 
 export interface ClassSelection {
@@ -30,7 +30,7 @@ export function ClassPicker({ value, onChange }: ClassPickerProps): ReactElement
   }
 
   return (
-    <FixedBar style={styles.picker}>
+    <View style={styles.picker}>
       <View role="radiogroup" aria-label="Kennedy class" style={styles.classes}>
         {KENNEDY_CLASSES.map((kennedyClass) => {
           const isSelected = kennedyClass === value.kennedyClass;
@@ -61,7 +61,7 @@ export function ClassPicker({ value, onChange }: ClassPickerProps): ReactElement
         disabled={value.kennedyClass === 'IV'}
         onChange={(modificationCount) => onChange({ ...value, modificationCount })}
       />
-    </FixedBar>
+    </View>
   );
 }
 

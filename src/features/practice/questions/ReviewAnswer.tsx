@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { createHighlights } from '../../../chart';
 import { RULE_TABLE, type Answered, type ReviewItem } from '../../../domain';
-import { Screen, SegmentedChoice, spacing } from '../../../ui';
+import { FixedBar, Screen, SegmentedChoice, spacing } from '../../../ui';
 import { DesignCard } from './DesignCard';
 import type { AnswerProps } from './questionProps';
 
@@ -27,12 +27,14 @@ export function ReviewAnswer({ item, header }: AnswerProps<Answered<ReviewItem>>
   return (
     <Screen scrollable header={header} contentStyle={styles.content}>
       {hasFlaw && (
-        <SegmentedChoice
-          label="Design"
-          options={DESIGN_VERSIONS}
-          value={version}
-          onChange={setVersion}
-        />
+        <FixedBar>
+          <SegmentedChoice
+            label="Design"
+            options={DESIGN_VERSIONS}
+            value={version}
+            onChange={setVersion}
+          />
+        </FixedBar>
       )}
       <DesignCard
         isChartFirst

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { VERDICT_LABELS, type ReviewItem, type Verdict } from '../../../domain';
-import { Button, FixedBar, Screen, spacing, Text } from '../../../ui';
+import { Button, Screen, spacing, Text } from '../../../ui';
 import { useIsCompactHeight } from '../useIsCompactHeight';
 import { DesignCard } from './DesignCard';
 import type { QuestionProps } from './questionProps';
@@ -30,7 +30,7 @@ export function ReviewQuestion({
       header={header}
       contentStyle={styles.content}
       footer={
-        <FixedBar style={styles.verdicts}>
+        <View style={styles.verdicts}>
           <Button
             label={VERDICT_LABELS.return}
             variant="errorTonal"
@@ -46,7 +46,7 @@ export function ReviewQuestion({
             onPress={() => submitVerdict('approve')}
             style={styles.verdict}
           />
-        </FixedBar>
+        </View>
       }
     >
       <QuestionTitle title="Is this ready for the lab?" />

@@ -12,10 +12,12 @@ import {
   FixedBar,
   Icon,
   MAX_CONTENT_WIDTH_POINTS,
+  MAX_FIXED_BAR_FONT_SCALE,
   radii,
   spacing,
   Text,
   toneColors,
+  useHasLargeText,
   useTheme,
 } from '../../../ui';
 import { useNotation } from '../../settings';
@@ -44,6 +46,7 @@ export function FeedbackPanel({
 }: FeedbackPanelProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const explanation = explainAnswer(answeredItem, useNotation());
   const { title, reason, objection = '' } = explanation;
   const isCorrect = isAnswerCorrect(answeredItem);
@@ -62,11 +65,17 @@ export function FeedbackPanel({
       <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.headline}>
           <Icon icon={isCorrect ? CircleCheck : CircleX} color={foreground} size="large" />
-          <Text role="heading" variant="heading" color={foreground} style={styles.headlineText}>
+          <Text
+            role="heading"
+            variant="heading"
+            color={foreground}
+            style={styles.headlineText}
+            maxFontSizeMultiplier={MAX_FIXED_BAR_FONT_SCALE}
+          >
             {headline}
           </Text>
         </View>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant={hasLargeText ? 'calloutStrong' : 'bodyStrong'}>{title}</Text>
         <ExplanationText explanation={explanation} />
       </ScrollView>
       <FixedBar style={styles.actions}>

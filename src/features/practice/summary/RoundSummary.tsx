@@ -16,7 +16,7 @@ import {
   Badge,
   Banner,
   Button,
-  FixedBar,
+  LOW_STORAGE_ADVICE,
   Screen,
   ScreenHeader,
   SectionHeader,
@@ -53,7 +53,7 @@ function BestScoreBadge({ round }: { round: RecordedRound }): ReactElement {
   return isNewBest ? (
     <Badge label="New best" tone="success" icon={Trophy} />
   ) : (
-    <Badge label={`Your best: ${formatScore(mode, best)}`} />
+    <Badge label={`Your best: ${formatScore(mode, best)}`} tone="primary" icon={Trophy} />
   );
 }
 
@@ -79,15 +79,15 @@ export function RoundSummary({
       scrollable
       header={<ScreenHeader title={title} onClose={router.back} />}
       footer={
-        <FixedBar style={styles.actions}>
+        <View style={styles.actions}>
           <Button label="Done" variant="secondary" onPress={router.back} style={styles.action} />
           <Button label="Play again" onPress={onRestart} style={styles.action} />
-        </FixedBar>
+        </View>
       }
     >
       {hasSaveFailed && (
         <Banner
-          message="This result could not be saved. Your device may be low on storage."
+          message={`This result could not be saved. ${LOW_STORAGE_ADVICE}`}
           action={{ label: 'Retry', onPress: retrySave }}
         />
       )}
@@ -121,5 +121,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
   },
   actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1 },
+  action: { flex: 1, paddingHorizontal: spacing.sm },
 });

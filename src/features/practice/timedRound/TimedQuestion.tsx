@@ -11,7 +11,7 @@ import {
   type ClassAnswer,
   type ClassItem,
 } from '../../../domain';
-import { Badge, spacing, Text, useAnnouncement } from '../../../ui';
+import { Badge, FixedBar, spacing, Text, useAnnouncement } from '../../../ui';
 import { ProgressBar } from '../ProgressBar';
 import { ClassQuestion } from '../questions/ClassQuestion';
 import { RoundHeader } from '../round/RoundHeader';
@@ -85,7 +85,7 @@ export function TimedQuestion({
         </RoundHeader>
       }
       prompt={
-        <View style={styles.prompt}>
+        <FixedBar style={styles.prompt}>
           {!isCompact && countdown}
           <View style={styles.previousAnswer}>
             {previousItem ? (
@@ -94,7 +94,7 @@ export function TimedQuestion({
               <Badge label="Class, then modifications" />
             )}
           </View>
-        </View>
+        </FixedBar>
       }
     />
   );

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import DatabaseX from 'lucide-react-native/icons/database-x';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +19,7 @@ import {
   ListGroup,
   LoadingState,
   MessageState,
+  READ_FAILURE_MESSAGE,
   Screen,
   ScreenHeader,
   SectionHeader,
@@ -86,10 +87,10 @@ export function WeakTopicsScreen(): ReactElement {
       {result === undefined && <LoadingState label="Loading your results" />}
       {result?.isErr() && (
         <MessageState
-          icon={CircleAlert}
+          icon={DatabaseX}
           tone="error"
           title="Your results could not be loaded"
-          message="Nothing has been deleted."
+          message={READ_FAILURE_MESSAGE}
           action={{ label: 'Retry', onPress: retryRead }}
         />
       )}

@@ -3,12 +3,11 @@ import Check from 'lucide-react-native/icons/check';
 import FileText from 'lucide-react-native/icons/file-text';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { gradeAttempt, MARK_TABLE, type Attempt, type Design } from '../../../../domain';
 import {
   Button,
-  FixedBar,
   ListGroup,
   ListRow,
   Screen,
@@ -101,7 +100,7 @@ export function ResultsStep({
           />
         }
         footer={
-          <FixedBar style={styles.actions}>
+          <View style={styles.actions}>
             <Button
               label="Try again"
               variant="secondary"
@@ -109,7 +108,7 @@ export function ResultsStep({
               style={styles.action}
             />
             <Button label="Next case" onPress={onNewCase} style={styles.action} />
-          </FixedBar>
+          </View>
         }
       >
         {banner}
