@@ -55,6 +55,7 @@ export function Screen({
       {scrollable ? (
         <ScrollView
           {...measurementProps}
+          keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
           onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}

@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { COMPONENT_TYPE_LABELS } from '../../../domain';
 import {
   createThemedStyles,
   Icon,
+  MAX_CONTENT_WIDTH_POINTS,
   MIN_TOUCH_TARGET_POINTS,
   radii,
   spacing,
@@ -60,6 +61,8 @@ const ToolButtons = memo(function ToolButtons({
   onChange,
 }: ToolButtonsProps): ReactElement {
   const styles = useStyles();
+  const isTablet = useWindowDimensions().width >= MAX_CONTENT_WIDTH_POINTS;
+  const labels = isTablet ? TOOL_LABELS : SHORT_TOOL_LABELS;
   return (
     <View role="radiogroup" aria-label="Tools" style={styles.tools}>
       {tools.map((tool) => {
@@ -83,7 +86,7 @@ const ToolButtons = memo(function ToolButtons({
               maxFontSizeMultiplier={MAX_LABEL_SCALE}
               style={styles.label}
             >
-              {SHORT_TOOL_LABELS[tool]}
+              {labels[tool]}
             </Text>
           </Touchable>
         );

@@ -49,7 +49,7 @@ export function ClaspQuestion({ item, header, onAnswer }: QuestionProps<ClaspIte
     <Screen scrollable header={header}>
       <ClaspTitle item={item} />
       <AbutmentCard item={item} showsFramework={false} />
-      <View style={[styles.options, styles.bottomAligned]}>
+      <View style={isCompact ? [styles.options, styles.bottomAligned] : styles.optionColumn}>
         {item.options.map((answer) => (
           <PressableCard
             key={answer}
@@ -115,7 +115,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.button,
   },
   bottomAligned: { marginTop: 'auto' },
-  fullWidthOption: { flexBasis: '100%', minHeight: 68 },
+  optionColumn: { flexGrow: 1, gap: spacing.sm },
+  fullWidthOption: { flexBasis: 'auto', maxHeight: 88 },
   optionLabel: { flexShrink: 1 },
   correct: { borderColor: colors.success, backgroundColor: colors.successContainer },
   chosen: { borderColor: colors.error, backgroundColor: colors.errorContainer },
