@@ -12,7 +12,12 @@ const screenshotProjects = COLOR_SCHEMES.flatMap((colorScheme) =>
   Object.entries(VIEWPORTS).map(([viewportName, viewport]) => ({
     name: `${colorScheme}-${viewportName}`,
     testDir: 'e2e/screenshots',
-    use: { colorScheme, viewport, contextOptions, deviceScaleFactor: 2 },
+    use: {
+      colorScheme,
+      viewport,
+      contextOptions,
+      deviceScaleFactor: viewport === VIEWPORTS.tablet ? 1 : 2,
+    },
   })),
 );
 

@@ -9,7 +9,7 @@ import { FaultInjectingAdapter } from './databaseAdapters';
 import { downloadFileService, downloadSharingService, htmlPdfService } from './exportServices';
 import { IframePreview } from './IframePreview';
 import { storeInitialData } from './initialData';
-import type { Scenario } from './scenario';
+import { getFault, type Scenario } from './scenario';
 import { createSeededRandom } from './seededRandom';
 
 async function startPreview({ seed, faults, ...initialData }: Scenario): Promise<void> {
@@ -19,7 +19,11 @@ async function startPreview({ seed, faults, ...initialData }: Scenario): Promise
     sharing: downloadSharingService,
     files: downloadFileService,
     haptics: { playFeedback: () => {} },
-    clock: systemClock,
+    // The root layout reads `clock` while it renders.
+    get clock() {
+      if (getFault('renderRoot') === 'error') throw new Error('Injected renderRoot fault');
+      return systemClock;
+    },
     random: seed === undefined ? Math.random : createSeededRandom(seed),
     HtmlPreview: IframePreview,
   };

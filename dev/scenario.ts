@@ -1,7 +1,13 @@
 import type { InitialData } from './initialData';
 
 export type Operation =
-  'databaseRead' | 'databaseWrite' | 'renderPreview' | 'createPdf' | 'sharePdf' | 'savePdf';
+  | 'databaseRead'
+  | 'databaseWrite'
+  | 'renderRoot'
+  | 'renderPreview'
+  | 'createPdf'
+  | 'sharePdf'
+  | 'savePdf';
 
 /** An operation with a fault either fails or never settles. */
 export type Faults = Partial<Record<Operation, 'error' | 'pending'>>;

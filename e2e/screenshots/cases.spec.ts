@@ -101,6 +101,15 @@ test('failed writes', async ({ page, captureScreen }) => {
   await captureScreen('cases-delete-error');
 });
 
+test('pending list', async ({ page, captureScreen }) => {
+  await launchApp(page);
+  await expect(page.getByRole('button', { name: 'I understand' })).toBeVisible();
+  await setFaults(page, { databaseRead: 'pending' });
+  await tapButton(page, 'I understand');
+  await expect(page.getByText('Loading cases')).toBeVisible();
+  await captureScreen('cases-loading');
+});
+
 test('failed and pending reads', async ({ page, captureScreen }) => {
   await launchApp(page, { disclaimerAccepted: true, cases: buildExampleCases(2) });
   await tapButton(page, 'Options for Clinic seminar 4');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { FLAWED_PLACEMENTS, MODEL_PLACEMENTS } from '../../tests/helpers/designCaseFixtures';
-import { setFaults, tapButton, tapOption, test } from '../helpers';
+import { longPressTooth, setFaults, tapButton, tapOption, test } from '../helpers';
 import { applyPlacements, openDesignCase, submitDesign } from '../helpers/designCase';
 
 async function scrollToHeading(page: Page, name: string | RegExp) {
@@ -29,6 +29,9 @@ test('an attempt with mistakes', async ({ page, captureScreen }) => {
   await closeSheet(page);
   await applyPlacements(page, FLAWED_PLACEMENTS);
   await captureScreen('design-case-editor');
+  await longPressTooth(page, 35, 'buccal');
+  await captureScreen('design-case-component');
+  await page.getByRole('button', { name: 'Close' }).last().tap();
   await tapButton(page, 'Submit design');
   await captureScreen('design-case-submit-dialog');
   await tapButton(page, 'Submit');

@@ -39,6 +39,10 @@ test('Teeth tool', async ({ page, captureScreen }) => {
   await tapButton(page, 'Close');
   await tapButton(page, /^Check/);
   await captureScreen('designer-check-empty');
+  await tapButton(page, 'Case options');
+  await tapButton(page, 'Components');
+  await page.getByRole('heading', { name: 'Components', exact: true }).waitFor();
+  await captureScreen('designer-components-empty');
 });
 
 test('component tools', async ({ page, captureScreen }) => {
@@ -54,6 +58,12 @@ test('component tools', async ({ page, captureScreen }) => {
   await tapOption(page, 'Major connector');
   await tapOption(page, 'Palatal strap');
   await captureScreen('designer-tool-major-connector');
+  await tapOption(page, 'Indirect retainer');
+  await captureScreen('designer-tool-indirect-retainer');
+  await tapOption(page, 'Minor connector');
+  await captureScreen('designer-tool-minor-connector');
+  await tapOption(page, 'Meshwork');
+  await captureScreen('designer-tool-meshwork');
 });
 
 test('component editors', async ({ page, captureScreen }) => {
@@ -90,6 +100,9 @@ test('case options', async ({ page, captureScreen }) => {
   await tapButton(page, 'Close');
   await tapButton(page, 'Case options');
   await captureScreen('designer-options');
+  await tapButton(page, 'Clear framework');
+  await captureScreen('designer-clear-dialog');
+  await tapButton(page, 'Cancel');
   await tapButton(page, 'Components');
   await page.getByRole('heading', { name: 'Rests' }).waitFor();
   await captureScreen('designer-components');
@@ -106,6 +119,16 @@ test('trim notice and save failure', async ({ page, captureScreen }) => {
   await tapTooth(page, 31);
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen('designer-save-failure');
+});
+
+test('undercuts on the lower incisors', async ({ page, captureScreen }) => {
+  const design = buildDesign({
+    missing: [34, 35, 36, 37, 44, 45, 46, 47],
+    undercuts: { 43: 'MB', 42: 'MB', 41: 'MB', 31: 'DB', 32: 'DB', 33: 'MB' },
+  });
+  await launchDesigner(page, design);
+  await page.getByRole('switch', { name: 'Undercuts' }).tap();
+  await captureScreen('designer-undercut-overlay');
 });
 
 test('complete edentulism', async ({ page, captureScreen }) => {

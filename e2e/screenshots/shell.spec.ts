@@ -7,6 +7,13 @@ test('disclaimer', async ({ page, captureScreen }) => {
   await captureScreen('disclaimer');
 });
 
+test('disclaimer whose acceptance is not stored', async ({ page, captureScreen }) => {
+  await launchApp(page, { faults: { databaseWrite: 'error' } });
+  await page.getByRole('button', { name: 'I understand' }).tap();
+  await expect(page.getByText('Your answer could not be saved.')).toBeVisible();
+  await captureScreen('disclaimer-save-failed');
+});
+
 test('database error', async ({ page, captureScreen }) => {
   await launchApp(page, { faults: { databaseRead: 'error' } });
   await expect(page.getByText('Your data could not be opened')).toBeVisible();
@@ -21,6 +28,12 @@ test('render error', async ({ page, captureScreen }) => {
   await page.getByRole('button', { name: 'Export' }).tap();
   await expect(page.getByText('Something went wrong')).toBeVisible();
   await captureScreen('shell-render-error');
+});
+
+test('root error', async ({ page, captureScreen }) => {
+  await launchApp(page, { disclaimerAccepted: true, faults: { renderRoot: 'error' } });
+  await expect(page.getByText('The app has stopped')).toBeVisible();
+  await captureScreen('shell-root-error');
 });
 
 test('unknown route', async ({ page, captureScreen }) => {
