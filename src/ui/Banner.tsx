@@ -1,5 +1,4 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,7 +11,7 @@ import { Text } from './Text';
 import { radii, spacing } from './tokens';
 import { useAnnouncement } from './useAnnouncement';
 
-const TONE_ICONS = { error: CircleAlert, warning: TriangleAlert, tip: Info };
+const TONE_ICONS = { error: CircleAlert, warning: TriangleAlert };
 
 /** When the message would be narrower than this, the action wraps below it. */
 const MIN_MESSAGE_WIDTH_POINTS = 112;

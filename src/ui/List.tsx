@@ -44,8 +44,6 @@ interface ListRowProps {
   showChevron?: boolean;
   destructive?: boolean;
   disabled?: boolean;
-  /** Defaults to `title`. */
-  'aria-label'?: string;
 }
 
 export function ListRow({
@@ -58,7 +56,6 @@ export function ListRow({
   showChevron = false,
   destructive = false,
   disabled,
-  'aria-label': ariaLabel = title,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
@@ -89,7 +86,7 @@ export function ListRow({
   return (
     <Touchable
       role="button"
-      aria-label={ariaLabel}
+      aria-label={title}
       accessibilityHint={description}
       disabled={disabled}
       onPress={onPress}

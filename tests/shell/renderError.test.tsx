@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { createDesign, getTooth, updateTeeth } from '../../src/domain';
-import { useCaseDraft } from '../../src/features/cases';
+import { useCaseDraft } from '../../src/features/cases/drafts/useCaseDraft';
 import { Button, LoadingState, SwitchRow } from '../../src/ui';
 import {
   allowConsoleError,

@@ -9,7 +9,6 @@ export {
   formatNumber,
   formatOpenSpline,
   formatPolyline,
-  formatViewBox,
 } from './geometry/paths';
 export {
   divideRange,
@@ -20,7 +19,7 @@ export {
   type Box,
 } from './geometry/points';
 export type { ChartHit } from './hitTest';
-export { drawCenteredText, getSideLabelBox, getToothNumberBox } from './overlays/labels';
+export { drawCenteredText, getToothNumberBox } from './overlays/labels';
 export { createHighlights, type ChartTarget, type ToothHighlight } from './overlays/markers';
 export { FONT_FAMILY, renderSceneToSvg } from './renderSceneToSvg';
 export { mergePaths, type Shape } from './shapes';

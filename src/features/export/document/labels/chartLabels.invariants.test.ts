@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { editedDesignArbitrary, PROPERTY_SEED } from '../../../../../tests/helpers/arbitraries';
 import { CROWDED_DESIGN } from '../../../../../tests/helpers/exportCases';
-import { buildScene, getSideLabelBox, getToothNumberBox, type Box } from '../../../../chart/scene';
+import { buildScene, getToothNumberBox, type Box } from '../../../../chart/scene';
+import { getSideLabelBox } from '../../../../chart/scene/overlays/labels';
 import { SIDES, TOOTH_POSITIONS, type Design, type Point } from '../../../../domain';
 import { estimateTextWidth } from '../textMetrics';
 import { listChartLabels, type ChartLabel } from './chartLabels';
