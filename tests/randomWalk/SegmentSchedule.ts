@@ -32,18 +32,20 @@ export class SegmentSchedule {
 
   constructor(private readonly totalActionCount: number) {}
 
-  /** Call before each action. Returns the URL to restart on if a new segment is due. */
+  /** Counts one action. Returns a URL to restart on if the segment or its area has been left. */
   advanceSchedule(pathname: string): string | null {
     const isInsideArea = SEGMENTS[this.segmentIndex].areaPattern.test(pathname);
     this.outsideActionCount = isInsideArea ? 0 : this.outsideActionCount + 1;
     this.remainingActionCount -= 1;
-    if (this.remainingActionCount > 0 && this.outsideActionCount <= MAX_ACTIONS_OUTSIDE_AREA) {
-      return null;
-    }
-    this.segmentIndex = (this.segmentIndex + 1) % SEGMENTS.length;
-    const { startUrl, maxActionCount } = SEGMENTS[this.segmentIndex];
-    this.remainingActionCount = Math.min(maxActionCount, this.totalActionCount / SEGMENTS.length);
+    if (this.remainingActionCount <= 0) this.startNextSegment();
+    else if (this.outsideActionCount <= MAX_ACTIONS_OUTSIDE_AREA) return null;
     this.outsideActionCount = 0;
-    return startUrl;
+    return SEGMENTS[this.segmentIndex].startUrl;
+  }
+
+  private startNextSegment(): void {
+    this.segmentIndex = (this.segmentIndex + 1) % SEGMENTS.length;
+    const { maxActionCount } = SEGMENTS[this.segmentIndex];
+    this.remainingActionCount = Math.min(maxActionCount, this.totalActionCount / SEGMENTS.length);
   }
 }

@@ -38,8 +38,8 @@ const TYPED_TEXTS = [
 
 /** A uniform choice would rarely finish a round or a form before leaving it. */
 const LABEL_WEIGHTS: readonly (readonly [RegExp, number])[] = [
-  [/^(Leave.*|Learn more)$/, 0.2],
-  [/^(Back|Close|Practice|Settings|Delete all cases)$/, 0.3],
+  [/^Leave/, 0.1],
+  [/^(Back|Close|Learn more|Practice|Settings|Delete all cases)$/, 0.3],
   [
     /^(Next|See results|Start|Submit.*|Continue to design|Practise weak topics|Start a mixed round)$/,
     4,
