@@ -5,7 +5,7 @@ import { CHART_TEST_ID } from '../../tests/helpers/chartPoints';
 import { launchApp } from './app';
 import { tapButton, tapOption } from './controls';
 
-export const CASE_NAME = 'Clinic seminar 4';
+const CASE_NAME = 'Clinic seminar 4';
 
 export async function openListedCase(page: Page, name = CASE_NAME): Promise<void> {
   await tapButton(page, new RegExp(`^${name},`));

@@ -5,7 +5,7 @@ import { CHART_TEST_ID } from './chartPoints';
 import { pressControl } from './controls';
 import { renderApp, tapTooth } from './index';
 
-export const CASE_NAME = 'Clinic seminar 4';
+const CASE_NAME = 'Clinic seminar 4';
 export const CLASS_I_MISSING_TEETH = [36, 37, 46, 47];
 export const AUTOSAVE_DELAY_MS = 1000;
 
