@@ -50,7 +50,7 @@ export const PulsingHighlight = memo(function PulsingHighlight({
         animatedStyle,
       ]}
     >
-      <SceneSvg viewBox={viewBox} groups={[[drawHighlight(arch, position, position, tone)]]} />
+      <SceneSvg viewBox={viewBox} groups={[drawHighlight(arch, position, position, tone)]} />
     </Animated.View>
   );
 });

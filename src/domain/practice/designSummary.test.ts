@@ -6,7 +6,7 @@ describe('summarizeClasps', () => {
     const design = buildDesign({ missing: [36, 37, 46, 47], undercuts: { 35: 'MB', 45: 'MB' } });
 
     expect(summarizeClasps(design, 'FDI')).toEqual([
-      { title: 'RPI on 45 and 35', undercuts: 'MB undercut · 0.25 mm' },
+      { title: 'RPI on 45 and 35', undercuts: 'MB · 0.25 mm' },
     ]);
   });
 
@@ -15,7 +15,7 @@ describe('summarizeClasps', () => {
 
     expect(summarizeClasps(design, 'Palmer')[0]).toEqual({
       title: 'Embrasure on LR6–LR7',
-      undercuts: 'MB, DB undercut · 0.25 mm',
+      undercuts: 'MB, DB · 0.25 mm',
     });
   });
 });

@@ -17,7 +17,7 @@ export function formatDesignSubtitle({ dentition, components }: Design): string 
 interface ClaspSummary {
   /** Example: "RPI on 45 and 35". */
   readonly title: string;
-  /** Example: "MB undercut · 0.25 mm". */
+  /** Example: "MB · 0.25 mm". */
   readonly undercuts: string;
 }
 
@@ -25,7 +25,7 @@ function formatClaspUndercuts(dentition: Dentition, { toothPositions }: Clasp): 
   const teeth = sortAnteriorFirst(toothPositions).map((position) => getTooth(dentition, position));
   const locations = teeth.map((tooth) => tooth.undercutLocation);
   const depths = uniq(teeth.map((tooth) => formatUndercutDepth(tooth.undercutDepth)));
-  return `${locations.join(', ')} undercut · ${depths.join(', ')}`;
+  return `${locations.join(', ')} · ${depths.join(', ')}`;
 }
 
 /** Lists the clasps of a card. Clasps of one type in equal undercuts share an entry. */

@@ -88,7 +88,7 @@ export const DesignerActions = memo(function DesignerActions({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  narrowRow: { gap: spacing.xs },
+  narrowRow: { gap: spacing.xs, marginHorizontal: -spacing.sm },
   // Without vertical padding, the badge cannot make the row taller and so resize the chart.
   button: { flexGrow: 1, paddingHorizontal: 0, paddingVertical: 0 },
   shortButton: { minHeight: MIN_TOUCH_TARGET_POINTS },

@@ -164,7 +164,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  title: { flex: 1, marginVertical: spacing.xs },
+  title: { flex: 1, marginVertical: spacing.xs, marginRight: -spacing.sm },
   subtitle: { marginTop: -spacing.xs, marginBottom: spacing.xs },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   footer: {

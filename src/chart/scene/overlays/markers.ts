@@ -35,19 +35,21 @@ export function createHighlights(positions: readonly number[], tone: Tone): Toot
 }
 
 export const drawHighlight = memoizeByArguments(
-  (arch: Arch, firstPosition: number, lastPosition: number, tone: Tone): PathShape => ({
-    path: formatCrownRing(arch, firstPosition, lastPosition, HIGHLIGHT_OUTSET_MM),
-    fill: toneColors[tone].foreground,
-    fillOpacity: 0.08,
-    stroke: toneColors[tone].foreground,
-    strokeWidth: 0.55,
-  }),
+  (arch: Arch, firstPosition: number, lastPosition: number, tone: Tone): readonly PathShape[] => {
+    const path = formatCrownRing(arch, firstPosition, lastPosition, HIGHLIGHT_OUTSET_MM);
+    const color = toneColors[tone].foreground;
+    return [
+      // The halo keeps the ring legible over enamel and metal.
+      { path, stroke: 'surface', strokeWidth: 0.95, strokeOpacity: 0.7 },
+      { path, fill: color, fillOpacity: 0.08, stroke: color, strokeWidth: 0.55 },
+    ];
+  },
 );
 
 /** Adjacent teeth of one tone share a ring, because separate rings would overlap. */
 export function drawHighlights(arch: Arch, highlights: readonly ToothHighlight[]): PathShape[] {
   return Object.values(groupBy(highlights, ({ tone }) => tone)).flatMap((toneGroup) =>
-    groupConsecutivePositions(toneGroup.map(({ position }) => position)).map((run) =>
+    groupConsecutivePositions(toneGroup.map(({ position }) => position)).flatMap((run) =>
       drawHighlight(arch, run[0], run[run.length - 1], toneGroup[0].tone),
     ),
   );

@@ -38,8 +38,8 @@ const DEPTH_LABEL_DISTANCE_MM = 4.6;
 const DEPTH_LABEL_FONT_SIZE_MM = 2.3;
 const DEPTH_BADGE_HALF_LENGTH_MM = 1.6;
 const DEPTH_BADGE_HEIGHT_MM = 3.2;
-/** A badge is wider than a lower incisor, so adjacent badges alternate about the tooth row. */
-const INCISOR_BADGE_OFFSET_MM: Record<Arch, number> = { maxillary: 0, mandibular: 2.2 };
+/** A badge is wider than a lower incisor, so every second badge moves lingually by this much. */
+const INCISOR_BADGE_STAGGER_MM: Record<Arch, number> = { maxillary: 0, mandibular: 3.8 };
 
 function listUndercuts(dentition: Dentition): Undercut[] {
   const undercuts: Undercut[] = [];
@@ -105,8 +105,7 @@ export function drawUndercutTint(zones: readonly PathShape[]): PathShape[] {
 function getDepthBadgeCenter(arch: Arch, position: number): Point {
   const { arcLength } = getToothFrame(arch, position);
   if (!isIncisor(position)) return getLingualPoint(arch, arcLength, DEPTH_LABEL_DISTANCE_MM);
-  const offsetSign = position % 2 === 0 ? 1 : -1;
-  return getArchPoint(arch, arcLength, offsetSign * INCISOR_BADGE_OFFSET_MM[arch]);
+  return getArchPoint(arch, arcLength, position % 2 === 0 ? 0 : -INCISOR_BADGE_STAGGER_MM[arch]);
 }
 
 export function drawUndercutDepths(dentition: Dentition): Shape[] {

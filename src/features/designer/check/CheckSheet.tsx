@@ -4,13 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ArchAnalysis, Finding } from '../../../domain';
-import {
-  Badge,
-  MessageState,
-  useAnnouncement,
-  useHasLargeText,
-  type PressHandler,
-} from '../../../ui';
+import { Badge, MessageState, useAnnouncement, type PressHandler } from '../../../ui';
 import { EditorSheet } from '../editor/EditorSheet';
 import { TONE_ICONS } from '../editor/toneIcons';
 import type { Editor } from '../editor/useEditor';
@@ -27,10 +21,10 @@ interface CheckSheetProps {
 
 export function CheckSheet(props: CheckSheetProps): ReactElement {
   const { sheet, closeSheet } = props.editor;
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useEditorMetrics().widthClass === 'narrow';
   if (sheet?.type !== 'check') return <EditorSheet content={null} onClose={closeSheet} />;
 
-  // The headings of the list repeat these counts, so screen readers and large text omit them.
+  // The headings of the list repeat these counts, for screen readers and narrow screens.
   const countBadges = groupFindings(props.findings ?? []).map(({ severity, findings }) => (
     <View key={severity} aria-hidden>
       <Badge label={String(findings.length)} tone={severity} icon={TONE_ICONS[severity]} />
@@ -41,7 +35,7 @@ export function CheckSheet(props: CheckSheetProps): ReactElement {
       onClose={closeSheet}
       content={{
         title: 'Design check',
-        headerAccessory: !hasLargeText && countBadges,
+        headerAccessory: !isNarrow && countBadges,
         hasFixedHeight: countBadges.length > 0,
         children: <CheckResult {...props} />,
       }}

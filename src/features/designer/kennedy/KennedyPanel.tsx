@@ -33,7 +33,7 @@ function getPanelHeight(density: Density, textScale: number): number {
   const explanationHeight = EXPLANATION_LINE_COUNT * typography.caption.lineHeight * textScale;
   const detailsHeights = {
     regular: explanationHeight + ROW_HEIGHT_POINTS + spacing.sm,
-    compact: Math.max(explanationHeight, ROW_HEIGHT_POINTS),
+    compact: Math.max(explanationHeight, ROW_HEIGHT_POINTS) + spacing.xs,
     minimal: 0,
   };
   return ROW_HEIGHT_POINTS + detailsHeights[density];

@@ -20,7 +20,7 @@ import { DrawingFrame, ExampleChart } from '../parts/Drawing';
 import { Figure } from '../parts/Figure';
 import { Introduction, NoteList } from '../parts/Notes';
 
-const CLOSE_UP_WIDTH_POINTS = 104;
+const CLOSE_UP_WIDTH_POINTS = { min: 80, max: 104 };
 /** Fits the widest button at a font scale of 1. With less room, the text wraps below the close-up. */
 const MIN_TEXT_WIDTH_POINTS = 160;
 
@@ -98,6 +98,6 @@ export function ClaspChoicePage(): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  closeUp: { width: CLOSE_UP_WIDTH_POINTS },
+  closeUp: { flexGrow: 1, width: CLOSE_UP_WIDTH_POINTS.min, maxWidth: CLOSE_UP_WIDTH_POINTS.max },
   choice: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: spacing.sm },
 });

@@ -35,7 +35,7 @@ export function TileGrid({ tiles, columnCount = 2 }: TileGridProps): ReactElemen
           style={styles.tile}
         >
           {drawing}
-          <View style={styles.labels}>
+          <View style={[styles.labels, row.length > 2 && styles.narrowLabels]}>
             <Text variant={summary === undefined ? 'calloutStrong' : 'bodyStrong'}>
               {page.title}
             </Text>
@@ -77,4 +77,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   tile: { flex: 1, gap: spacing.xs, padding: spacing.sm },
   labels: { padding: spacing.xs },
+  narrowLabels: { paddingHorizontal: 0 },
 });

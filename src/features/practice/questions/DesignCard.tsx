@@ -28,7 +28,8 @@ export function DesignCard({
   const notation = useNotation();
   const { design } = chartProps;
   const claspSummaries = summarizeClasps(design, notation);
-  const factRowCount = claspSummaries.length + listClinicalNotes(design.dentition).length;
+  const tableRowCount = claspSummaries.length + 1;
+  const factRowCount = tableRowCount + listClinicalNotes(design.dentition).length;
   const chart = (
     <ItemChart
       {...chartProps}
@@ -49,6 +50,14 @@ export function DesignCard({
       </View>
       {!isChartFirst && chart}
       <View style={styles.facts}>
+        <View aria-hidden style={styles.claspRow}>
+          <Text variant="caption" color="textSecondary">
+            Clasp
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            Undercut
+          </Text>
+        </View>
         {claspSummaries.map(({ title, undercuts }) => (
           <View key={title} accessible style={styles.claspRow}>
             <Text variant="captionStrong">{title}</Text>

@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH_POINTS,
-    maxHeight: '55%',
+    maxHeight: '60%',
     gap: spacing.md,
     paddingTop: spacing.lg,
     borderTopLeftRadius: radii.sheet,

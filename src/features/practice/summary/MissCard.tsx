@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { explainAnswer, type AnsweredItem } from '../../../domain';
-import { Button, Card, IconButton, spacing, Text } from '../../../ui';
+import { Button, Card, IconButton, spacing, Text, useHasLargeText } from '../../../ui';
 import { openDesigner } from '../../cases';
 import { useNotation } from '../../settings';
 import { ChartTile } from '../ChartTile';
@@ -24,6 +24,7 @@ export const MissCard = memo(function MissCard({
   item,
   questionNumber,
 }: MissCardProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const explanation = explainAnswer(item, useNotation());
   const { saveCase } = useSavedCase(`Practice: ${explanation.title}`, item.design);
   const chartOptions =
@@ -38,14 +39,14 @@ export const MissCard = memo(function MissCard({
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
+      <View style={hasLargeText ? styles.column : styles.row}>
         <ChartTile
           dentition={item.design.dentition}
           components={item.design.components}
           {...chartOptions}
           style={styles.thumbnail}
         />
-        <View style={styles.fill}>
+        <View style={!hasLargeText && styles.fill}>
           <Text variant="caption" color="textSecondary">
             Question {questionNumber}
           </Text>
@@ -83,5 +84,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   thumbnail: { width: THUMBNAIL_SIZE_POINTS, height: THUMBNAIL_SIZE_POINTS },
+  column: { gap: spacing.md },
   fill: { flex: 1 },
 });
