@@ -3,8 +3,8 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 import path from 'node:path';
 
 import { listUndersizedControls } from './controlSizes';
+import { SCREENSHOT_DIRECTORY } from './previewConfig';
 
-const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../artifacts/screenshots');
 /** Covers layout callbacks and the release of the pressed state after the last tap. */
 const CAPTURE_DELAY_MS = 250;
 

@@ -5,6 +5,8 @@ import { chromiumLaunchOptions } from './chromium';
 
 const previewAddress = `127.0.0.1:${process.env.PREVIEW_PORT ?? 8090}`;
 
+export const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../artifacts/screenshots');
+
 export const VIEWPORTS = {
   small: { width: 320, height: 568 },
   phone: { width: 390, height: 844 },

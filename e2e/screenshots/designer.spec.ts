@@ -89,6 +89,7 @@ test('design check and undercut editor', async ({ page, captureScreen }) => {
   await tapButton(page, 'Set the undercut on 35');
   await captureScreen('designer-undercut-unset');
   await tapOption(page, 'Mesiobuccal');
+  await page.getByText(/Saved$/).waitFor();
   await captureScreen('designer-undercut');
 });
 
