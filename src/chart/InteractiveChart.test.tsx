@@ -116,8 +116,16 @@ describe('rendering', () => {
     expect(renderText.mock.contexts.map((text) => text.props.children)).toEqual(['45']);
   });
 
+  it('renders only the ring and its halo for a highlight', () => {
+    const { updateProps } = renderChart();
+    const renderPath = jest.spyOn(Path.prototype, 'render');
+
+    updateProps({ highlight: { position: 4, tone: 'error' } });
+
+    expect(renderPath).toHaveBeenCalledTimes(2);
+  });
+
   it.each<Partial<InteractiveChartProps>>([
-    { highlight: { position: 4, tone: 'error' } },
     { targets: [{ position: 4, surface: 'mesial' }, { position: 5 }] },
     { selectedComponent: buildDesign({ missing: [36] }).components[0] },
   ])('renders one path for %j', (props) => {
