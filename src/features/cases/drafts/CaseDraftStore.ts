@@ -109,6 +109,7 @@ export class CaseDraftStore {
   /** Saves every unsaved draft now. A failure is reported through the draft's `saveStatus`. */
   flushDrafts(): Promise<void> {
     clearTimeout(this.autosaveTimer);
+    this.autosaveTimer = undefined;
     return this.enqueueOperation(async () => {
       for (const caseId of [...this.drafts.keys()]) {
         const unsavedCase = this.findUnsavedCase(caseId);
@@ -214,8 +215,8 @@ export class CaseDraftStore {
       history,
       saveStatus: draft.saveStatus === 'failed' ? 'failed' : 'pending',
     });
-    clearTimeout(this.autosaveTimer);
-    this.autosaveTimer = setTimeout(() => this.flushDrafts(), AUTOSAVE_DELAY_MS);
+    // A running timer is not restarted, so that continuous editing cannot postpone the save.
+    this.autosaveTimer ??= setTimeout(() => this.flushDrafts(), AUTOSAVE_DELAY_MS);
   }
 
   private insertNewCase(name: string, design: Design): ResultAsync<DentalCase, CaseError> {
