@@ -4,6 +4,9 @@ import { Stepper } from './Stepper';
 
 const RANGE_PROPS = { label: 'Modifications', min: 0, max: 4 };
 
+// A press schedules an announcement, whose timer must not outlive the test.
+beforeEach(() => jest.useFakeTimers());
+
 describe('Stepper', () => {
   it.each([
     ['Decrease modifications', 1],
