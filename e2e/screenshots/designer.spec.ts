@@ -27,6 +27,11 @@ const FLAWED_DESIGN = buildDesign(
   buildRemoveEdit('indirectRetainer', 'auxiliaryRest', 43, 33),
 );
 
+test('both molar options', async ({ page, captureScreen }) => {
+  await launchDesigner(page, buildDesign({ missing: [37, 46, 47] }));
+  await captureScreen('designer-molar-options-mixed');
+});
+
 test('Teeth tool', async ({ page, captureScreen }) => {
   await launchDesigner(page, createDesign('mandibular'));
   await captureScreen('designer-new');

@@ -10,17 +10,24 @@ import { Touchable } from './Touchable';
 
 interface ToggleChipProps {
   label: string;
+  /** Defaults to `label`. */
+  'aria-label'?: string;
   checked: boolean;
   onChange: (checked: boolean) => void;
 }
 
-export function ToggleChip({ label, checked, onChange }: ToggleChipProps): ReactElement {
+export function ToggleChip({
+  label,
+  'aria-label': ariaLabel = label,
+  checked,
+  onChange,
+}: ToggleChipProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, container } = toneColors[checked ? 'primary' : 'neutral'];
   return (
     <Touchable
       role="switch"
-      aria-label={label}
+      aria-label={ariaLabel}
       aria-checked={checked}
       onPress={() => onChange(!checked)}
       style={styles.touchTarget}
@@ -41,6 +48,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    justifyContent: 'center',
+    minWidth: MIN_TOUCH_TARGET_POINTS,
     minHeight: 34,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,

@@ -36,6 +36,11 @@ describe('Teeth tool', () => {
 });
 
 describe('Kennedy panel', () => {
+  it('names the ignored molars that would change the class', async () => {
+    await renderDesigner(buildBlankDesign({ missing: CLASS_I_MISSING_TEETH }));
+    expect(screen.getByText('48 and 38 ignored')).toBeOnTheScreen();
+  });
+
   it('counts a second molar after Replace', async () => {
     await renderDesigner(buildBlankDesign({ missing: [37, 46, 47] }));
     await pressControl('switch', 'Replace 37');

@@ -9,10 +9,16 @@ import { findEdentulousSpans } from './spans';
 export const MOLAR_OPTION_TYPES = ['replacementPlanned', 'usedAsAbutment'] as const;
 type MolarOptionType = (typeof MOLAR_OPTION_TYPES)[number];
 
+export const MOLAR_OPTION_LABELS: Record<MolarOptionType, string> = {
+  replacementPlanned: 'Replace',
+  usedAsAbutment: 'Use as abutment',
+};
+
 export interface MolarOption {
   readonly option: MolarOptionType;
   readonly position: number;
   readonly enabled: boolean;
+  readonly toothNumber: string;
   /** Examples: "Replace 37" and "Use 38 as abutment". */
   readonly label: string;
   /** The tooth's current status and the effect of toggling the option. */
@@ -54,6 +60,7 @@ function findMolarOption(
     option,
     position,
     enabled,
+    toothNumber: tooth,
     label: option === 'replacementPlanned' ? `Replace ${tooth}` : `Use ${tooth} as abutment`,
     description: `${describeToggle(option, enabled, tooth)} ${describeOutcome(dentition, toggledDentition)}.`,
   };

@@ -1,8 +1,10 @@
+import { groupBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
-import { memo, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import type { MolarOption } from '../../../domain';
-import { formatCount, Text, ToggleChip } from '../../../ui';
+import { formatList, MOLAR_OPTION_LABELS, type MolarOption } from '../../../domain';
+import { Text, ToggleChip } from '../../../ui';
 import { ScrollRow } from '../editor/ScrollRow';
 import type { Editor } from '../editor/useEditor';
 import { createMolarToggleEdit } from './molarOptionEdit';
@@ -12,25 +14,38 @@ interface MolarOptionsRowProps {
   onEdit: Editor['commitEdits'];
 }
 
+function describeStatus(options: readonly MolarOption[]): string {
+  const ignoredTeeth = options
+    .filter(({ enabled }) => !enabled)
+    .map((option) => option.toothNumber);
+  return ignoredTeeth.length > 0 ? `${formatList(ignoredTeeth)} ignored` : 'Counted';
+}
+
 export const MolarOptionsRow = memo(function MolarOptionsRow({
   options,
   onEdit,
 }: MolarOptionsRowProps): ReactElement {
-  const ignoredCount = options.filter(({ enabled }) => !enabled).length;
+  const optionGroups = Object.values(groupBy(options, ({ option }) => option));
   return (
     <ScrollRow>
-      <Text variant="caption" color="textSecondary">
-        {ignoredCount > 0
-          ? `${formatCount(ignoredCount, 'molar')}\nignored`
-          : `${formatCount(options.length, 'molar')}\ncounted`}
-      </Text>
-      {options.map((option) => (
-        <ToggleChip
-          key={option.position}
-          label={option.label}
-          checked={option.enabled}
-          onChange={() => onEdit([createMolarToggleEdit(option)])}
-        />
+      {optionGroups.map((group) => (
+        <Fragment key={group[0].option}>
+          <View>
+            <Text variant="captionStrong">{MOLAR_OPTION_LABELS[group[0].option]}</Text>
+            <Text variant="caption" color="textSecondary">
+              {describeStatus(group)}
+            </Text>
+          </View>
+          {group.map((option) => (
+            <ToggleChip
+              key={option.position}
+              label={option.toothNumber}
+              aria-label={option.label}
+              checked={option.enabled}
+              onChange={() => onEdit([createMolarToggleEdit(option)])}
+            />
+          ))}
+        </Fragment>
       ))}
     </ScrollRow>
   );
