@@ -39,6 +39,15 @@ test('empty list and New case sheet', async ({ page, captureScreen }) => {
   await captureScreen('cases-new-save-error');
 });
 
+test('case limit', async ({ page, captureScreen }) => {
+  await launchApp(page, { disclaimerAccepted: true, cases: buildExampleCases(500) });
+  await tapButton(page, 'New case');
+  await page.getByLabel('Case name').fill('One more');
+  await tapButton(page, 'Create case');
+  await expect(page.getByText('Delete old cases to save more.')).toBeVisible();
+  await captureScreen('cases-limit');
+});
+
 test('list, search and case actions', async ({ page, captureScreen }) => {
   await launchApp(page, { disclaimerAccepted: true, cases: buildExampleCases() });
   const row = page.getByRole('button', { name: /^Free-end saddles,/ });

@@ -129,6 +129,14 @@ test('Which Clasp?', async ({ page, captureScreen }) => {
   await captureScreen('practice-summary-miss');
 });
 
+test('leaving Name That Class', async ({ page, captureScreen }) => {
+  await launchApp(page, HUB_SCENARIO);
+  await tapButton(page, /^Name That Class/);
+  await tapButton(page, 'Start');
+  await tapButton(page, 'Leave round');
+  await captureScreen('practice-class-leave');
+});
+
 test('Name That Class', async ({ page, captureScreen }) => {
   const { seed, items } = findSeededRound(generateClassRound);
   await launchApp(page, { ...HUB_SCENARIO, seed, rounds: [{ mode: 'nameClass', score: 14 }] });
