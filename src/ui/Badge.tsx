@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
@@ -13,7 +13,12 @@ interface BadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  style,
+}: BadgeProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, container } = toneColors[tone];
   return (
@@ -27,7 +32,7 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): Rea
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },

@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from './theme';
@@ -14,11 +14,15 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control or the adjacent text carries the label. */
-export function Icon({ icon: Glyph, color = 'text', size = 'medium' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 'medium',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={iconSizes[size]} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
@@ -17,7 +17,7 @@ interface IconButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -38,7 +38,7 @@ export function IconButton({
       <Icon icon={icon} color={color} size="large" />
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   button: {

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { Icon } from './Icon';
@@ -22,7 +22,11 @@ interface SearchFieldProps {
   onChangeText: (value: string) => void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+export const SearchField = memo(function SearchField({
+  label,
+  value,
+  onChangeText,
+}: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -58,7 +62,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   field: { justifyContent: 'center' },
