@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { useSyncExternalStore, type ReactElement } from 'react';
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ARCH_LABELS } from '../../../domain';
@@ -21,7 +21,6 @@ import { CaseThumbnail } from './CaseThumbnail';
 import type { DesignLoader } from './createDesignLoader';
 import { formatEditedDate } from './formatEditedDate';
 import { SwipeToDelete } from './SwipeToDelete';
-import { useRowDesign } from './useRowDesign';
 
 interface CaseDescription {
   readonly details: string;
@@ -68,10 +67,10 @@ export function CaseRow({
   const confirmDeletion = useConfirmedDeletion();
   const hasLargeText = useHasLargeText();
   const hasFailedSave = useHasFailedSave(listedSummary.id);
-  const { design, isCurrent } = useRowDesign(listedSummary, loadDesign);
   // An invalid tooth or component row is only found when the design loads.
+  const [unreadableCaseId, setUnreadableCaseId] = useState<string | null>(null);
   const summary: CaseSummary =
-    isCurrent && design === 'unreadable' ? { ...listedSummary, isReadable: false } : listedSummary;
+    listedSummary.id === unreadableCaseId ? { ...listedSummary, isReadable: false } : listedSummary;
   const name = getDisplayName(summary);
   const { details, badge } = describeCase(summary, todayMs);
   const label = `${name}, ${badge.label}, ${details}${hasFailedSave ? ', unsaved changes' : ''}`;
@@ -90,9 +89,9 @@ export function CaseRow({
               style={[styles.card, !hasLargeText && styles.horizontalCard]}
             >
               <CaseThumbnail
-                design={design}
-                isCurrent={isCurrent}
-                isReadable={summary.isReadable}
+                summary={summary}
+                loadDesign={loadDesign}
+                onUnreadableChange={setUnreadableCaseId}
               />
               <View style={!hasLargeText && styles.texts}>
                 <Text variant="bodyStrong" align="left" numberOfLines={2} style={styles.name}>

@@ -3,20 +3,30 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Chart } from '../../../chart';
+import type { CaseSummary } from '../../../storage';
 import { createThemedStyles, Icon, radii, spacing } from '../../../ui';
-import type { RowDesign } from './useRowDesign';
+import type { DesignLoader } from './createDesignLoader';
+import { useRowDesign } from './useRowDesign';
 
 const WINDOW_WIDTH_FRACTION = 0.225;
 const MAX_WIDTH_POINTS = 104;
 
-interface CaseThumbnailProps extends RowDesign {
-  readonly isReadable: boolean;
+interface CaseThumbnailProps {
+  readonly summary: CaseSummary;
+  readonly loadDesign: DesignLoader;
+  readonly onUnreadableChange: (caseId: string | null) => void;
 }
 
-export function CaseThumbnail({ design, isCurrent, isReadable }: CaseThumbnailProps): ReactElement {
+/** Holds the design in its own state, so that a load does not re-render the rest of the row. */
+export function CaseThumbnail({
+  summary,
+  loadDesign,
+  onUnreadableChange,
+}: CaseThumbnailProps): ReactElement {
   const styles = useStyles();
+  const { design, isCurrent } = useRowDesign(summary, loadDesign, onUnreadableChange);
   const width = Math.min(useWindowDimensions().width * WINDOW_WIDTH_FRACTION, MAX_WIDTH_POINTS);
-  if (!isReadable) {
+  if (!summary.isReadable) {
     return (
       <View style={[styles.tile, styles.unreadableTile, { width }]}>
         <Icon icon={FileExclamationPoint} color="warning" size="extraLarge" />
