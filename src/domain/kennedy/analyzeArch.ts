@@ -47,10 +47,10 @@ export function analyzeArch(dentition: Dentition): ArchAnalysis {
   const classification = classifySpans(findEdentulousSpans(dentition));
   const abutmentPositions = new Set(classification.spans.flatMap((span) => span.abutmentPositions));
   return {
-    ...classification,
     dentition,
     remainingPositions: listRemainingPositions(dentition),
     abutments: [...abutmentPositions].map((position) => createAbutment(classification, position)),
+    ...classification,
   };
 }
 
