@@ -14,11 +14,15 @@ interface MolarOptionsRowProps {
   onEdit: Editor['commitEdits'];
 }
 
+function formatTeeth(options: readonly MolarOption[]): string {
+  return formatList(options.map(({ toothNumber }) => toothNumber));
+}
+
 function describeStatus(options: readonly MolarOption[]): string {
-  const ignoredTeeth = options
-    .filter(({ enabled }) => !enabled)
-    .map((option) => option.toothNumber);
-  return ignoredTeeth.length > 0 ? `${formatList(ignoredTeeth)} ignored` : 'Counted';
+  const disabledOptions = options.filter(({ enabled }) => !enabled);
+  return disabledOptions.length > 0
+    ? `${formatTeeth(disabledOptions)} ignored`
+    : `${formatTeeth(options)} counted`;
 }
 
 export const MolarOptionsRow = memo(function MolarOptionsRow({
