@@ -1,5 +1,6 @@
 import type { Database, Q } from '@nozbe/watermelondb';
 import { ResultAsync, type Result } from 'neverthrow';
+import type { ZodType } from 'zod';
 
 import type { Table } from './schema';
 
@@ -36,6 +37,17 @@ export function readRows(
 ): ResultAsync<StoredRow[], StorageError> {
   const query = database.get(table).query(where);
   return ResultAsync.fromPromise(query.unsafeFetchRaw(), createStorageError);
+}
+
+/** Reads all of `table`, and omits each row that `rowSchema` rejects. */
+export function readValidRows<Value>(
+  database: Database,
+  table: Table,
+  rowSchema: ZodType<Value>,
+): ResultAsync<Value[], StorageError> {
+  return readRows(database, table).map((rows) =>
+    rows.flatMap((row) => rowSchema.safeParse(row).data ?? []),
+  );
 }
 
 export function countRows(

@@ -6,7 +6,7 @@ import { PRACTICE_MODES, type PracticeMode } from '../domain';
 import {
   deleteRows,
   observeTable,
-  readRows,
+  readValidRows,
   replaceRows,
   runWriter,
   type ResultListener,
@@ -45,9 +45,7 @@ const scoreRowSchema = z
 
 /** Omits a mode that was never played or whose row is invalid. */
 export function listScores(database: Database): ResultAsync<PracticeScore[], StorageError> {
-  return readRows(database, TABLES.practiceScores).map((rows) =>
-    rows.flatMap((row) => scoreRowSchema.safeParse(row).data ?? []),
-  );
+  return readValidRows(database, TABLES.practiceScores, scoreRowSchema);
 }
 
 export function observeScores(

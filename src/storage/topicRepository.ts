@@ -6,7 +6,7 @@ import { PRACTICE_TOPICS, type PracticeTopic, type TopicResult } from '../domain
 import { jsonColumnSchema } from './columnSchemas';
 import {
   observeTable,
-  readRows,
+  readValidRows,
   replaceRows,
   runWriter,
   type ResultListener,
@@ -32,9 +32,7 @@ const topicRowSchema = z
 
 /** Omits a topic that was never asked or whose row is invalid. */
 export function listTopicHistories(database: Database): ResultAsync<TopicHistory[], StorageError> {
-  return readRows(database, TABLES.topicResults).map((rows) =>
-    rows.flatMap((row) => topicRowSchema.safeParse(row).data ?? []),
-  );
+  return readValidRows(database, TABLES.topicResults, topicRowSchema);
 }
 
 export function observeTopicHistories(
