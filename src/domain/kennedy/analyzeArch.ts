@@ -50,6 +50,7 @@ export function analyzeArch(dentition: Dentition): ArchAnalysis {
     dentition,
     remainingPositions: listRemainingPositions(dentition),
     abutments: [...abutmentPositions].map((position) => createAbutment(classification, position)),
+    // The spread comes last because V8 is slow to add properties after one.
     ...classification,
   };
 }
